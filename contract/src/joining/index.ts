@@ -1,0 +1,3 @@
+export * from "./group";
+export * from "./inviteCode";
+export * from "./joinRequest";
