@@ -1,0 +1,18 @@
+import { userChangesSchema } from "@lullakin/contract";
+import { changeProfile, presentUser } from "../services/account/profile";
+import { closeSession } from "../services/signIn/sessions";
+import { readInput } from "../utils/refusal";
+import type { Call } from "./call";
+
+export function show({ caller, res }: Call): void {
+  res.json({ user: presentUser(caller.user) });
+}
+
+export async function change({ context, caller, req, res }: Call): Promise<void> {
+  res.json({ user: await changeProfile(context, caller.user.id, readInput(userChangesSchema, req.body)) });
+}
+
+export async function signOut({ context, caller, res }: Call): Promise<void> {
+  await closeSession(context, caller);
+  res.status(204).end();
+}

@@ -1,0 +1,3 @@
+import type { TimedWork } from "./task";
+
+export const ossJobs: TimedWork[] = [];

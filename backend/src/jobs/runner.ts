@@ -1,0 +1,36 @@
+import { Logger, parseCronItems, type RunnerOptions } from "graphile-worker";
+import type { Pool } from "pg";
+import type { Context } from "../context";
+import { assignmentJobs } from "./assignments";
+import { inboxJobs } from "./inbox";
+import { ossJobs } from "./oss";
+import { signInJobs } from "./signIn";
+import type { TimedWork } from "./task";
+
+const allWork: TimedWork[] = [...assignmentJobs, ...inboxJobs, ...ossJobs, ...signInJobs];
+
+async function attempt(context: Context, work: TimedWork, payload: unknown): Promise<void> {
+  try {
+    await work.run(context, payload);
+  } catch (fault) {
+    context.logger.warn({ job: work.name, fault }, "job failed and will be retried");
+    // The queue stores the message, and the original may quote an address or family text.
+    throw new Error("See the server log");
+  }
+}
+
+export function jobRunnerOptions(context: Context, pgPool: Pool): RunnerOptions {
+  return {
+    pgPool,
+    concurrency: 4,
+    noHandleSignals: true,
+    preset: { worker: { useNodeTime: true } },
+    logger: new Logger(() => (level, _message, meta) => {
+      if (String(level) === "error") context.logger.warn({ fault: meta?.error }, "job queue fault");
+    }),
+    taskList: Object.fromEntries(allWork.map((work) => [work.name, (payload) => attempt(context, work, payload)])),
+    parsedCronItems: parseCronItems(
+      allWork.flatMap(({ name, repeats }) => (repeats ? [{ task: name, match: repeats }] : [])),
+    ),
+  };
+}

@@ -1,0 +1,63 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+import type { AddressInfo } from "node:net";
+import { run } from "graphile-worker";
+import { RateLimiterMemory } from "rate-limiter-flexible";
+import { assembleApp, type Extension } from "./app";
+import type { Context, Parts } from "./context";
+import { openPool, wrapConnection } from "./database/connection";
+import { migrateDatabase } from "./database/migrate";
+import { jobRunnerOptions } from "./jobs/runner";
+import { acceptConnections } from "./realtime/connections";
+import { openRelay } from "./realtime/relay";
+
+export interface Stoppable {
+  /** Finishes the work in hand, then lets go of every connection. */
+  stop(): Promise<void>;
+}
+
+export interface RunningServer extends Stoppable {
+  context: Context;
+  port: number;
+}
+
+/** Migrates the database, then serves HTTP and sockets. */
+export async function launchServer(parts: Parts, extend?: Extension): Promise<RunningServer> {
+  const { settings, logger } = parts;
+  const pool = openPool(settings.databaseUrl, 10, logger);
+  await migrateDatabase(pool, settings.migrationsFolder);
+
+  const relayPool = openPool(settings.databaseUrl, 3, logger);
+  const context: Context = {
+    ...parts,
+    pool,
+    db: wrapConnection(pool),
+    io: await openRelay(parts, relayPool),
+    accountLimiter: new RateLimiterMemory({ points: settings.apiRateLimit, duration: 60 }),
+  };
+  const listener = createServer(assembleApp(context, extend));
+  context.io.attach(listener);
+  acceptConnections(context);
+  await once(listener.listen(settings.port, settings.host), "listening");
+
+  return {
+    context,
+    port: (listener.address() as AddressInfo).port,
+    async stop() {
+      await context.io.close();
+      await Promise.all([pool.end(), relayPool.end()]);
+    },
+  };
+}
+
+/** Works through the durable job queue: reminders, expiry, mail and sweeps. */
+export async function launchJobs(context: Context): Promise<Stoppable> {
+  const pool = openPool(context.settings.databaseUrl, 4, context.logger);
+  const runner = await run(jobRunnerOptions(context, pool));
+  return {
+    async stop() {
+      await runner.stop();
+      await pool.end();
+    },
+  };
+}

@@ -1,0 +1,8 @@
+import * as account from "../controllers/account";
+import type { Route } from "./route";
+
+export const accountRoutes: Route[] = [
+  ["get", "/me", account.show],
+  ["patch", "/me", account.change],
+  ["delete", "/auth/session", account.signOut],
+];

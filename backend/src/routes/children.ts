@@ -1,0 +1,7 @@
+import * as children from "../controllers/children";
+import type { Route } from "./route";
+
+export const childRoutes: Route[] = [
+  ["get", "/groups/:id/children", children.list],
+  ["post", "/groups/:id/children", children.add],
+];

@@ -1,0 +1,37 @@
+import { once } from "node:events";
+import path from "node:path";
+import { config as loadDotenv } from "dotenv";
+import { destination } from "pino";
+import { readEnvironment } from "./config/environment";
+import { buildLogger } from "./config/logger";
+import { launchJobs, launchServer } from "./launch";
+import { smtpMailer } from "./mail/smtpMailer";
+
+function giveUp(problems: string[]): never {
+  console.error(["Lullakin cannot start:", ...problems].join("\n  "));
+  process.exit(1);
+}
+
+loadDotenv({ quiet: true });
+const environment = readEnvironment(process.env);
+if ("problems" in environment) giveUp(environment.problems);
+
+const logger = buildLogger(environment.logLevel, destination({ sync: false }));
+const server = await launchServer({
+  settings: {
+    ...environment.settings,
+    migrationsFolder: path.join(import.meta.dirname, "../migrations"),
+    webFolder: path.join(import.meta.dirname, "../../mobile/dist/web"),
+  },
+  mailer: smtpMailer(environment.smtpUrl, environment.mailFrom),
+  clock: { now: () => new Date() },
+  logger,
+}).catch(({ syscall, message, code }: NodeJS.ErrnoException) =>
+  giveUp([`Check ${syscall === "listen" ? "PORT" : "DATABASE_URL"}: ${message || code}`]),
+);
+const jobs = await launchJobs(server.context);
+logger.info({ port: server.port }, "listening");
+
+await Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);
+await jobs.stop();
+await server.stop();

@@ -1,0 +1,132 @@
+import type { Role } from "@lullakin/contract";
+import { and, eq, isNull, sql } from "drizzle-orm";
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+import type { Context } from "../context";
+import { prepared } from "../database/statements";
+import type { Transaction } from "../database/transaction";
+import { groups } from "../models/groups";
+import { memberships } from "../models/memberships";
+import { users } from "../models/users";
+import { Refusal } from "../utils/refusal";
+import type { Caller } from "./signIn/sessions";
+
+// The one door to a group's records. Reads use the memberships that came with the session; writes check again
+// under a lock. Locks are always taken in this order: user, group, record.
+
+export interface ActiveMember {
+  userId: string;
+  role: Role;
+}
+
+export interface Access extends ActiveMember {
+  groupId: string;
+}
+
+/** A group's active members, who stay the same until the transaction ends. */
+export interface Roster {
+  groupId: string;
+  members: ActiveMember[];
+}
+
+export type WriteAccess = Access & Roster;
+
+interface DoorOptions {
+  guardiansOnly?: boolean;
+  /** For a change of who belongs: waits for the group's other writes and holds new ones back. */
+  exclusive?: boolean;
+}
+
+type GroupTable = PgTable & { id: PgColumn; groupId: PgColumn };
+
+function admit(role: Role | undefined, { guardiansOnly }: DoorOptions): Role {
+  if (!role) throw new Refusal("NOT_FOUND");
+  if (guardiansOnly && role !== "guardian") throw new Refusal("GUARDIANS_ONLY");
+  return role;
+}
+
+function existing<Row>([row]: Row[]): Row {
+  if (!row) throw new Refusal("NOT_FOUND");
+  return row;
+}
+
+export function readGroup(caller: Caller, groupId: string, options: DoorOptions = {}): Access {
+  return { groupId, userId: caller.user.id, role: admit(caller.roles[groupId], options) };
+}
+
+export async function readRecord<Table extends GroupTable>(
+  { db }: Context,
+  caller: Caller,
+  table: Table,
+  id: string,
+  options: DoorOptions = {},
+): Promise<{ record: Table["$inferSelect"]; access: Access }> {
+  const record = existing(await db.select().from<GroupTable>(table).where(eq(table.id, id)));
+  return { record, access: readGroup(caller, String(record.groupId), options) };
+}
+
+/** Makes one person's writes take turns, and keeps them from crossing the deletion of the account. */
+export async function lockAccount({ db }: Transaction, userId: string): Promise<void> {
+  const [user] = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, userId), isNull(users.deletedAt)))
+    .for("no key update");
+  if (!user) throw new Refusal("SIGNED_OUT");
+}
+
+const isTheGroup = eq(groups.id, sql.placeholder("groupId"));
+const shareGroup = prepared((db) => db.select({ id: groups.id }).from(groups).where(isTheGroup).for("key share"));
+const seizeGroup = prepared((db) => db.select({ id: groups.id }).from(groups).where(isTheGroup).for("update"));
+const selectRoster = prepared((db) =>
+  db
+    .select({ userId: memberships.userId, role: memberships.role })
+    .from(memberships)
+    .where(and(eq(memberships.groupId, sql.placeholder("groupId")), eq(memberships.status, "active"))),
+);
+
+/** Locks a group without asking who calls: for jobs, and for people who are not members yet. */
+export async function lockRoster(
+  { db }: Transaction,
+  groupId: string,
+  { exclusive }: DoorOptions = {},
+): Promise<Roster> {
+  await (exclusive ? seizeGroup : shareGroup)(db).execute({ groupId });
+  // A statement of its own, so that it sees whatever the lock waited for.
+  return { groupId, members: await selectRoster(db).execute({ groupId }) };
+}
+
+export async function lockGroup(
+  tx: Transaction,
+  userId: string,
+  groupId: string,
+  options: DoorOptions = {},
+): Promise<WriteAccess> {
+  const roster = await lockRoster(tx, groupId, options);
+  return { ...roster, userId, role: admit(roleIn(roster, userId), options) };
+}
+
+export async function lockRecord<Table extends GroupTable>(
+  tx: Transaction,
+  userId: string,
+  table: Table,
+  id: string,
+  options: DoorOptions = {},
+): Promise<{ record: Table["$inferSelect"]; access: WriteAccess }> {
+  const isTheRecord = eq(table.id, id);
+  const owner = existing(await tx.db.select({ groupId: table.groupId }).from<GroupTable>(table).where(isTheRecord));
+  const access = await lockGroup(tx, userId, String(owner.groupId), options);
+  const record = existing(await tx.db.select().from<GroupTable>(table).where(isTheRecord).for("no key update"));
+  return { record, access };
+}
+
+export function roleIn({ members }: Roster, userId: string): Role | undefined {
+  return members.find((member) => member.userId === userId)?.role;
+}
+
+export function everyoneIn({ members }: Roster): string[] {
+  return members.map(({ userId }) => userId);
+}
+
+export function guardiansIn({ members }: Roster): string[] {
+  return members.filter(({ role }) => role === "guardian").map(({ userId }) => userId);
+}

@@ -1,0 +1,3 @@
+export function photoUrlOf(photoId: string | null): string | null {
+  return photoId && `/api/photos/${photoId}`;
+}

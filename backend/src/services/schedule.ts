@@ -1,0 +1,32 @@
+import { sql } from "drizzle-orm";
+import { prepared } from "../database/statements";
+import type { Transaction } from "../database/transaction";
+
+/** Names a kind of durable job and, through its type, the payload that it carries. */
+export interface JobKind<Payload> {
+  name: string;
+  payload?: Payload;
+}
+
+interface Timing {
+  runAt: Date;
+  /** A waiting job with the same key is replaced. */
+  key?: string;
+}
+
+const addJob = prepared((db) =>
+  db.select({ id: sql`id` }).from(
+    sql`graphile_worker.add_job(${sql.placeholder("name")}, ${sql.placeholder("payload")}::json,
+      run_at => ${sql.placeholder("runAt")}, job_key => ${sql.placeholder("key")})`,
+  ),
+);
+
+/** Queues a job that exists only if the transaction commits. A job may run twice, so it must check its own state. */
+export async function scheduleJob<Payload>(
+  { db }: Transaction,
+  { name }: JobKind<Payload>,
+  payload: Payload,
+  { runAt, key }: Timing,
+): Promise<void> {
+  await addJob(db).execute({ name, payload: JSON.stringify(payload), runAt, key: key ?? null });
+}
