@@ -1,0 +1,28 @@
+import type { Group, GroupChanges, JoinPreview, JoinRequest, Membership, NewGroup } from "@lullakin/contract";
+import { request } from "./http";
+
+type GroupAnswer = { group: Group };
+
+export async function postGroup(data: NewGroup): Promise<Group> {
+  return (await request<GroupAnswer>("post", "/groups", { data })).group;
+}
+
+export async function getGroup(groupId: string): Promise<Group> {
+  return (await request<GroupAnswer>("get", `/groups/${groupId}`)).group;
+}
+
+export async function patchGroup(groupId: string, data: GroupChanges): Promise<Group> {
+  return (await request<GroupAnswer>("patch", `/groups/${groupId}`, { data })).group;
+}
+
+export async function postInviteCode(groupId: string): Promise<Group> {
+  return (await request<GroupAnswer>("post", `/groups/${groupId}/invite-code`)).group;
+}
+
+export async function postJoinPreview(code: string): Promise<JoinPreview> {
+  return (await request<{ preview: JoinPreview }>("post", "/groups/join/preview", { data: { code } })).preview;
+}
+
+export async function postJoin(data: JoinRequest): Promise<Membership> {
+  return (await request<{ membership: Membership }>("post", "/groups/join", { data })).membership;
+}

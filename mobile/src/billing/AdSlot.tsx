@@ -1,0 +1,3 @@
+export function AdSlot(): null {
+  return null;
+}

@@ -1,0 +1,9 @@
+export interface Entitlement {
+  isPro: boolean;
+}
+
+export interface BillingService {
+  getEntitlement(): Promise<Entitlement>;
+  buy(): Promise<Entitlement>;
+  restore(): Promise<Entitlement>;
+}

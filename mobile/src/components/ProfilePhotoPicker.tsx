@@ -1,0 +1,3 @@
+export function ProfilePhotoPicker(): null {
+  return null;
+}

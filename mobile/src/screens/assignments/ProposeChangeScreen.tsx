@@ -1,0 +1,3 @@
+export function ProposeChangeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CareLogScreen(): null {
+  return null;
+}

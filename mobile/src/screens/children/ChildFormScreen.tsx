@@ -1,0 +1,3 @@
+export function ChildFormScreen(): null {
+  return null;
+}

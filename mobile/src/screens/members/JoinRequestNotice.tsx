@@ -1,0 +1,3 @@
+export function JoinRequestNotice(): null {
+  return null;
+}

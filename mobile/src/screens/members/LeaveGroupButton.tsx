@@ -1,0 +1,3 @@
+export function LeaveGroupButton(): null {
+  return null;
+}

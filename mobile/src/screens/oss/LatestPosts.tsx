@@ -1,0 +1,3 @@
+export function LatestPosts(): null {
+  return null;
+}

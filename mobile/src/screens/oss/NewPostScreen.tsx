@@ -1,0 +1,3 @@
+export function NewPostScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PreferencesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrophiesScreen(): null {
+  return null;
+}

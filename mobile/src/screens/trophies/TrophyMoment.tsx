@@ -1,0 +1,3 @@
+export function TrophyMoment(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UnsentScreen(): null {
+  return null;
+}
