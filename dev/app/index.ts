@@ -1,0 +1,10 @@
+import { installParts } from "@lullakin/mobile/src/parts";
+import { registerRootComponent } from "expo";
+import { DevApp } from "./src/DevApp";
+import { personaSignIn } from "./src/personaSignIn";
+
+installParts({
+  serverUrl: String(process.env.EXPO_PUBLIC_DEV_SERVER_URL),
+  signIn: personaSignIn,
+});
+registerRootComponent(DevApp);

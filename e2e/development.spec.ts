@@ -1,0 +1,56 @@
+import { spawnSync } from "node:child_process";
+import { DEV_COMMAND, startDevStack } from "./support/devStack";
+import { expect, test } from "./support/fixtures";
+import { ROOT, freePort } from "./support/processes";
+import { button, field, press } from "./support/screen";
+
+test.describe.configure({ mode: "serial", timeout: 300_000 });
+let dev;
+test.beforeAll(async () => {
+  dev = await startDevStack();
+});
+test.afterAll(() => dev.stop());
+
+test("the dev entry signs a guardian of the sample family in, and keeps its data over Ctrl-C", async ({ phone }) => {
+  const page = await phone(null, "/", { baseURL: dev.appUrl });
+  await press(page, "Sign in");
+  await press(page, /^Nora/);
+  await expect(button(page, "Maple Street. Switch group")).toBeVisible();
+  await page.goto("about:blank");
+
+  await dev.interrupt();
+  for (const url of [dev.appUrl, dev.serverUrl]) await expect(fetch(url)).rejects.toThrow();
+  await dev.resume();
+  await page.goto(dev.appUrl);
+  await press(page, "Maple Street. Switch group");
+  await expect(page.getByRole("radio")).toHaveCount(1);
+});
+
+test("the real mail flow works with the dev mailbox", async ({ phone }) => {
+  const page = await phone(null, "/", { baseURL: dev.appUrl });
+  await press(page, "Sign in");
+  await press(page, "Sign in by mailed code");
+  await page.getByLabel("Email").fill("ruth@example.org");
+  await press(page, "Email me a code");
+  await page.getByLabel("6-digit code").waitFor();
+  const mailbox = await (await fetch(`${dev.serverUrl}/dev/mailbox`)).text();
+  await page.getByLabel("6-digit code").fill(mailbox.match(/\d{6}(?= is your)/)[0]);
+  await press(page, "Sign in");
+  await expect(field(page, "Your name")).toBeVisible();
+});
+
+test("a busy port or an unreachable database gets one line of advice", async () => {
+  const run = (env) =>
+    spawnSync(process.execPath, DEV_COMMAND, {
+      cwd: ROOT,
+      env: { ...process.env, ...dev.env, ...env },
+      encoding: "utf8",
+    }).stderr;
+  expect(run({})).toMatch(/^Port \d+ is busy: .*set PORT.*\n$/);
+  const elsewhere = {
+    PORT: await freePort(),
+    APP_PORT: await freePort(),
+    DATABASE_URL: `postgres://127.0.0.1:${await freePort()}/none`,
+  };
+  expect(run(elsewhere)).toMatch(/^Cannot use PostgreSQL .*set DATABASE_URL.*\n$/);
+});
