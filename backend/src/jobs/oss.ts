@@ -1,3 +1,4 @@
-import type { TimedWork } from "./task";
+import { sweepUploads } from "../services/oss/photos";
+import { hourly, type TimedWork } from "./task";
 
-export const ossJobs: TimedWork[] = [];
+export const ossJobs: TimedWork[] = [hourly("sweepUploads", sweepUploads)];

@@ -1,1 +1,2 @@
-export {};
+export * from "./photo";
+export * from "./post";
