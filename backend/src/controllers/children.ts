@@ -1,5 +1,5 @@
-import { newChildSchema } from "@lullakin/contract";
-import { addChild, listChildren } from "../services/children/children";
+import { childChangesSchema, newChildSchema } from "@lullakin/contract";
+import { addChild, editChild, listChildren } from "../services/children/children";
 import { readInput } from "../utils/refusal";
 import { pathId, type Call } from "./call";
 
@@ -10,4 +10,8 @@ export async function list({ context, caller, req, res }: Call): Promise<void> {
 export async function add({ context, caller, req, res }: Call): Promise<void> {
   const child = await addChild(context, caller.user.id, pathId(req), readInput(newChildSchema, req.body));
   res.status(201).json({ child });
+}
+
+export async function edit({ context, caller, req, res }: Call): Promise<void> {
+  res.json({ child: await editChild(context, caller.user.id, pathId(req), readInput(childChangesSchema, req.body)) });
 }

@@ -4,4 +4,5 @@ import type { Route } from "./route";
 export const childRoutes: Route[] = [
   ["get", "/groups/:id/children", children.list],
   ["post", "/groups/:id/children", children.add],
+  ["patch", "/children/:id", children.edit],
 ];

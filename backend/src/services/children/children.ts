@@ -1,10 +1,11 @@
-import type { Child, NewChild } from "@lullakin/contract";
-import { and, eq, isNull } from "drizzle-orm";
+import { HOUR_MS, birthDateFault, type Child, type ChildChanges, type NewChild } from "@lullakin/contract";
+import { and, eq, isNull, sql } from "drizzle-orm";
 import type { Context } from "../../context";
-import { onlyRow } from "../../database/statements";
+import { onlyRow, prepared } from "../../database/statements";
 import { transact } from "../../database/transaction";
 import { children, type ChildRow } from "../../models/children";
-import { lockGroup, readGroup } from "../access";
+import { Refusal, invalidField } from "../../utils/refusal";
+import { lockGroup, lockRecord, readGroup } from "../access";
 import { signalGroup } from "../broadcast";
 import type { Caller } from "../signIn/sessions";
 
@@ -12,19 +13,30 @@ function presentChild({ id, groupId, name, birthDate, allergies, notes, createdA
   return { id, groupId, name, birthDate, allergies, notes, createdAt: createdAt.toISOString() };
 }
 
-export async function listChildren({ db }: Context, caller: Caller, groupId: string): Promise<Child[]> {
-  readGroup(caller, groupId);
-  const rows = await db
+const selectChildren = prepared((db) =>
+  db
     .select()
     .from(children)
-    .where(and(eq(children.groupId, groupId), isNull(children.removedAt)))
-    .orderBy(children.createdAt, children.name);
-  return rows.map(presentChild);
+    .where(and(eq(children.groupId, sql.placeholder("groupId")), isNull(children.removedAt)))
+    .orderBy(children.createdAt, children.name),
+);
+
+function checkBirthDate(input: ChildChanges, now: Date): void {
+  // The date in the zone that is furthest ahead, so that "born today" holds wherever the guardian is.
+  const latestToday = new Date(now.getTime() + 14 * HOUR_MS).toISOString().slice(0, 10);
+  const fault = birthDateFault(input, latestToday);
+  if (fault) throw invalidField("birthDate", fault);
+}
+
+export async function listChildren({ db }: Context, caller: Caller, groupId: string): Promise<Child[]> {
+  readGroup(caller, groupId);
+  return (await selectChildren(db).execute({ groupId })).map(presentChild);
 }
 
 export function addChild(context: Context, userId: string, groupId: string, input: NewChild): Promise<Child> {
   return transact(context, async (tx) => {
     const access = await lockGroup(tx, userId, groupId, { guardiansOnly: true });
+    checkBirthDate(input, tx.now);
     const row = onlyRow(
       await tx.db
         .insert(children)
@@ -33,6 +45,20 @@ export function addChild(context: Context, userId: string, groupId: string, inpu
         .returning(),
     );
     signalGroup(tx, access, ["children"]);
+    return presentChild(row);
+  });
+}
+
+export function editChild(context: Context, userId: string, id: string, changes: ChildChanges): Promise<Child> {
+  return transact(context, async (tx) => {
+    const { record, access } = await lockRecord(tx, userId, children, id, { guardiansOnly: true });
+    if (record.removedAt) throw new Refusal("NOT_FOUND");
+    checkBirthDate(changes, tx.now);
+    const { name, birthDate, allergies, notes } = { ...record, ...changes };
+    const row = onlyRow(
+      await tx.db.update(children).set({ name, birthDate, allergies, notes }).where(eq(children.id, id)).returning(),
+    );
+    signalGroup(tx, access, ["children", "assignments"]);
     return presentChild(row);
   });
 }

@@ -1,1 +1,3 @@
-export const calendar = {} as const;
+export const calendar = {
+  picker: { date: "{{label}}, date", time: "{{label}}, time", choose: "Choose a date", clear: "Clear: {{label}}" },
+} as const;

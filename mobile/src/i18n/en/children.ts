@@ -1,1 +1,35 @@
-export const children = {} as const;
+export const children = {
+  title: "Children",
+  add: "Add child",
+  edit: "Edit child",
+  editNamed: "Edit {{name}}",
+  empty: {
+    title: "No children yet",
+    guardian: "Add a child, so that you can post assignments and sitters know about allergies and routines.",
+    babysitter: "When a guardian adds a child, you’ll find their allergies and routines here.",
+  },
+  born: "{{age}} · born {{date}}",
+  allergies: "Allergies: {{allergies}}",
+  age: {
+    newborn: "Newborn",
+    weeks_one: "{{count, number}} week",
+    weeks_other: "{{count, number}} weeks",
+    months_one: "{{count, number}} month",
+    months_other: "{{count, number}} months",
+    years_one: "{{count, number}} year",
+    years_other: "{{count, number}} years",
+  },
+  form: {
+    name: "Name",
+    birthDate: "Birth date (optional)",
+    allergies: "Allergies (optional)",
+    allergiesHint: "Sitters see these on every assignment. Leave it empty if there are none.",
+    notes: "Notes (optional)",
+    notesHint: "Routines, comforts, what helps at bedtime.",
+    saved: "Saved",
+    guardiansOnlyTitle: "Guardians edit this",
+    guardiansOnly: "Ask a guardian to add a child or change a child’s details.",
+    goneTitle: "This child is no longer here",
+    gone: "A guardian may have removed them, or they belong to another group.",
+  },
+} as const;

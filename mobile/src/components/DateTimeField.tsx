@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { clockLabel, localTime, shortDateLabel } from "../utils/time";
+import { FieldFrame, type FieldFrameProps } from "./Field";
+import { Row } from "./Layout";
+import { PickerButton } from "./PickerButton";
+
+export interface DateTimeFieldProps extends FieldFrameProps {
+  value: Date;
+  /** In a browser, a half-typed value arrives as an invalid Date. */
+  onChange: (date: Date) => void;
+}
+
+export function DateTimeField({ value, onChange, ...frame }: DateTimeFieldProps): ReactNode {
+  const { t } = useTranslation("calendar");
+  const { label, error } = frame;
+
+  function combine(date: Date, clock: Date): void {
+    const parts = { hour: clock.getHours(), minute: clock.getMinutes(), second: 0, millisecond: 0 };
+    onChange(localTime(date).set(parts).toJSDate());
+  }
+
+  return (
+    <FieldFrame {...frame}>
+      <Row wrap gap="sm">
+        <PickerButton
+          mode="date"
+          label={t("picker.date", { label })}
+          text={shortDateLabel(value, "short")}
+          value={value}
+          invalid={Boolean(error)}
+          onPick={(date) => combine(date, value)}
+        />
+        <PickerButton
+          mode="time"
+          label={t("picker.time", { label })}
+          text={clockLabel(value)}
+          value={value}
+          invalid={Boolean(error)}
+          onPick={(clock) => combine(value, clock)}
+        />
+      </Row>
+    </FieldFrame>
+  );
+}
