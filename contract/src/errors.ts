@@ -1,6 +1,7 @@
 import { accountRefusals } from "./account/refusals";
 import { assignmentRefusals } from "./assignments/refusals";
 import { careRefusals } from "./care/refusals";
+import { childRefusals } from "./children/refusals";
 import { joiningRefusals } from "./joining/refusals";
 import { memberRefusals } from "./members/refusals";
 import { ossRefusals } from "./oss/refusals";
@@ -21,6 +22,7 @@ export const REFUSALS = {
   ...joiningRefusals,
   ...memberRefusals,
   ...assignmentRefusals,
+  ...childRefusals,
   ...careRefusals,
   ...ossRefusals,
   ...accountRefusals,

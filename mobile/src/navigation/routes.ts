@@ -11,7 +11,7 @@ import { stateForPath } from "./linking";
 /** Every tab's stack can hold these, so Back always returns to where one was opened from. */
 export type DetailRoutes = {
   Inbox: undefined;
-  Calendar: undefined;
+  Calendar: { view?: string; day?: string } | undefined;
   Assignment: { id: string };
   Thread: { id: string };
   Post: { id: string };
