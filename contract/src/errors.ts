@@ -1,5 +1,6 @@
 import { accountRefusals } from "./account/refusals";
 import { assignmentRefusals } from "./assignments/refusals";
+import { calendarRefusals } from "./calendar/refusals";
 import { careRefusals } from "./care/refusals";
 import { childRefusals } from "./children/refusals";
 import { joiningRefusals } from "./joining/refusals";
@@ -23,6 +24,7 @@ export const REFUSALS = {
   ...memberRefusals,
   ...assignmentRefusals,
   ...childRefusals,
+  ...calendarRefusals,
   ...careRefusals,
   ...ossRefusals,
   ...accountRefusals,
