@@ -30,7 +30,7 @@ export type GroupFormRoutes = {
   Invite: undefined;
   AssignmentForm: { id?: string } | undefined;
   ProposeChange: { id: string };
-  CareLog: { id: string; type?: string };
+  CareLog: { id: string; type?: string; childIds?: string };
   ChildForm: { id?: string } | undefined;
   NewPost: undefined;
 };
