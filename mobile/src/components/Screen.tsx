@@ -3,7 +3,6 @@ import { use, type ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AccountContext } from "../hooks/useMe";
-import { useConnection } from "../stores/connection";
 import { corner, space } from "../theme/scales";
 import { useLook } from "../theme/useLook";
 import { Button } from "./Button";
@@ -29,7 +28,6 @@ export function Screen({ header, footer, add, scroll = true, children }: Props):
   const { top, bottom } = useSafeAreaInsets();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const signedIn = use(AccountContext) !== null;
-  const online = useConnection((state) => state.online);
 
   return (
     // Android draws edge to edge and no longer resizes the window, so it needs the padding as iOS does.
@@ -37,7 +35,7 @@ export function Screen({ header, footer, add, scroll = true, children }: Props):
       <View style={[styles.fill, { paddingTop: top, paddingBottom: aboveTabBar ? 0 : bottom }]}>
         <View style={styles.bar}>
           {header}
-          {signedIn && !online && <ConnectionBanner />}
+          {signedIn && <ConnectionBanner />}
         </View>
         <View style={styles.fill}>
           {scroll ? (

@@ -1,1 +1,29 @@
-export function useOutboxDelivery(): void {}
+import { useEffect } from "react";
+import { AppState } from "react-native";
+import { watchOtherTabs } from "../offline/outbox/otherTabs";
+import { shelfPrefix } from "../offline/outbox/shelf";
+import { useConnection } from "../stores/connection";
+import { useAccount } from "./useMe";
+import { useOutbox } from "./useOutbox";
+
+/** Runs the outbox for the length of the session, and wakes it whenever a try has a new chance. */
+export function useOutboxDelivery(): void {
+  const { socket, user } = useAccount();
+  const outbox = useOutbox();
+
+  useEffect(() => {
+    const flush = (): void => outbox.flush();
+    outbox.start();
+    socket.on("connect", flush);
+    const foreground = AppState.addEventListener("change", (state) => state === "active" && flush());
+    const stopWatchingConnection = useConnection.subscribe(({ online }) => online && flush());
+    const stopWatchingTabs = watchOtherTabs(shelfPrefix(user.id), () => void outbox.reload());
+    return () => {
+      outbox.stop();
+      socket.off("connect", flush);
+      foreground.remove();
+      stopWatchingConnection();
+      stopWatchingTabs();
+    };
+  }, [outbox, socket, user.id]);
+}

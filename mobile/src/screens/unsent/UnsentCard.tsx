@@ -1,0 +1,48 @@
+import { setStringAsync } from "expo-clipboard";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { IconButton } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { DeliveryMark, RetryOrDiscard } from "../../components/DeliveryMark";
+import { IconTile, type IconName } from "../../components/Icon";
+import { Column, Row } from "../../components/Layout";
+import { ListRow } from "../../components/ListRow";
+import { Words } from "../../components/Words";
+import { useMyGroups } from "../../hooks/useGroups";
+import { kindOf, needsAttention, type KindName, type OutboxItem } from "../../offline/outbox/items";
+import { toast } from "../../stores/prompts";
+import { momentLabel } from "../../utils/time";
+
+const ICONS: Record<KindName, IconName> = {
+  message: "chatbubble-outline",
+  post: "heart-outline",
+  careLog: "moon-outline",
+};
+
+export function UnsentCard({ item }: { item: OutboxItem }): ReactNode {
+  const { t } = useTranslation("offline");
+  const group = useMyGroups().data?.find(({ id }) => id === item.groupId);
+  const text = kindOf(item).summarize(item.payload);
+
+  async function copy(): Promise<void> {
+    if (await setStringAsync(text)) toast(t("copied"));
+  }
+
+  return (
+    <Card>
+      <Row gap="xs">
+        <Column grow>
+          <ListRow
+            leading={<IconTile name={ICONS[item.kind]} />}
+            title={t(`kinds.${item.kind}`)}
+            detail={`${group?.name ?? t("unsent.formerGroup")} · ${momentLabel(item.writtenAt)}`}
+          />
+        </Column>
+        <IconButton label={t("copy")} icon="copy-outline" color="soft" onPress={copy} />
+      </Row>
+      <Words numberOfLines={8}>{text}</Words>
+      <DeliveryMark item={item} />
+      {!needsAttention(item) && <RetryOrDiscard item={item} />}
+    </Card>
+  );
+}
