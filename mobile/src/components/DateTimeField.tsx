@@ -16,8 +16,8 @@ export function DateTimeField({ value, onChange, ...frame }: DateTimeFieldProps)
   const { label, error } = frame;
 
   function combine(date: Date, clock: Date): void {
-    const parts = { hour: clock.getHours(), minute: clock.getMinutes(), second: 0, millisecond: 0 };
-    onChange(localTime(date).set(parts).toJSDate());
+    const { hour, minute } = localTime(clock);
+    onChange(localTime(date).set({ hour, minute, second: 0, millisecond: 0 }).toJSDate());
   }
 
   return (

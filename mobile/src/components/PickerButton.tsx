@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Platform, StyleSheet } from "react-native";
+import { Keyboard, Platform, StyleSheet, type ViewStyle } from "react-native";
 import { tellFailure } from "../hooks/useAction";
 import { space } from "../theme/scales";
 import { useLook } from "../theme/useLook";
@@ -50,7 +50,11 @@ export function PickerButton({ mode, label, text, value, maximumDate, invalid, o
 
   return (
     <>
-      <Touchable label={`${label}: ${text}`} onPress={open} style={[inputStyle(colors, invalid), styles.button]}>
+      <Touchable
+        label={`${label}: ${text}`}
+        onPress={open}
+        style={[inputStyle(colors, invalid) as ViewStyle, styles.button]}
+      >
         <Icon name={mode === "date" ? "calendar-outline" : "time-outline"} />
         <Words>{text}</Words>
       </Touchable>
