@@ -1,4 +1,5 @@
 CREATE TYPE "public"."assignment_status" AS ENUM('open', 'taken', 'done', 'cancelled', 'expired');--> statement-breakpoint
+CREATE TYPE "public"."change_status" AS ENUM('pending', 'accepted', 'rejected', 'withdrawn', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('guardian', 'babysitter');--> statement-breakpoint
 CREATE TYPE "public"."membership_end_reason" AS ENUM('declined', 'withdrawn', 'removed', 'left');--> statement-breakpoint
 CREATE TYPE "public"."membership_status" AS ENUM('pending', 'active', 'removed');--> statement-breakpoint
@@ -21,6 +22,8 @@ CREATE TABLE "assignments" (
 	"note" text NOT NULL,
 	"location" text,
 	"status" "assignment_status" NOT NULL,
+	"reopened_late" boolean DEFAULT false NOT NULL,
+	"reminded" boolean DEFAULT false NOT NULL,
 	"client_id" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
@@ -30,6 +33,18 @@ CREATE TABLE "assignments" (
 CREATE TABLE "attempts" (
 	"key" text NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "change_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"assignment_id" uuid NOT NULL,
+	"requested_by" uuid NOT NULL,
+	"new_start_at" timestamp (3) with time zone,
+	"new_end_at" timestamp (3) with time zone,
+	"new_note" text,
+	"status" "change_status" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "children" (
@@ -202,6 +217,9 @@ ALTER TABLE "assignment_holds" ADD CONSTRAINT "assignment_holds_user_id_users_id
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_posted_by_users_id_fk" FOREIGN KEY ("posted_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_taken_by_users_id_fk" FOREIGN KEY ("taken_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "change_requests" ADD CONSTRAINT "change_requests_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "change_requests" ADD CONSTRAINT "change_requests_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "change_requests" ADD CONSTRAINT "change_requests_requested_by_users_id_fk" FOREIGN KEY ("requested_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "children" ADD CONSTRAINT "children_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -229,7 +247,11 @@ ALTER TABLE "user_trophies" ADD CONSTRAINT "user_trophies_user_id_users_id_fk" F
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "assignment_holds_assignment_id_index" ON "assignment_holds" USING btree ("assignment_id");--> statement-breakpoint
 CREATE INDEX "assignments_group_id_start_at_id_index" ON "assignments" USING btree ("group_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "assignments_taken_by_start_at_id_index" ON "assignments" USING btree ("taken_by","start_at","id") WHERE "assignments"."taken_by" is not null;--> statement-breakpoint
 CREATE INDEX "attempts_key_at_index" ON "attempts" USING btree ("key","at");--> statement-breakpoint
+CREATE UNIQUE INDEX "change_requests_one_pending" ON "change_requests" USING btree ("assignment_id") WHERE "change_requests"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "change_requests_assignment_id_index" ON "change_requests" USING btree ("assignment_id");--> statement-breakpoint
+CREATE INDEX "change_requests_group_id_status_index" ON "change_requests" USING btree ("group_id","status");--> statement-breakpoint
 CREATE INDEX "comments_post_id_created_at_id_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invite_codes_one_current" ON "invite_codes" USING btree ("group_id") WHERE replaced_at is null;--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint

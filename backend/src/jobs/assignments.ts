@@ -1,3 +1,4 @@
-import type { TimedWork } from "./task";
+import { expireIfUntaken, expiryJob, reminderJob, remindIfDue } from "../services/assignments/timers";
+import { onJob, type TimedWork } from "./task";
 
-export const assignmentJobs: TimedWork[] = [];
+export const assignmentJobs: TimedWork[] = [onJob(expiryJob, expireIfUntaken), onJob(reminderJob, remindIfDue)];

@@ -1,9 +1,11 @@
-import { index, pgEnum, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
+import { ASSIGNMENT_STATUSES } from "@lullakin/contract";
+import { isNotNull } from "drizzle-orm";
+import { boolean, index, pgEnum, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 import { instantColumn } from "./columns";
 import { owningGroup } from "./groups";
 import { users } from "./users";
 
-export const assignmentStatus = pgEnum("assignment_status", ["open", "taken", "done", "cancelled", "expired"]);
+export const assignmentStatus = pgEnum("assignment_status", ASSIGNMENT_STATUSES);
 
 // drizzle cannot declare the exclusion constraint assignments_no_overlap; a custom migration adds it.
 export const assignments = pgTable(
@@ -21,6 +23,9 @@ export const assignments = pgTable(
     note: text().notNull(),
     location: text(),
     status: assignmentStatus().notNull(),
+    reopenedLate: boolean().notNull().default(false),
+    /** Whether the present taker has been reminded of the present start. */
+    reminded: boolean().notNull().default(false),
     clientId: text(),
     createdAt: instantColumn().notNull(),
     updatedAt: instantColumn().notNull(),
@@ -28,6 +33,7 @@ export const assignments = pgTable(
   (table) => [
     unique("assignments_posted_once").on(table.groupId, table.postedBy, table.clientId),
     index().on(table.groupId, table.startAt, table.id),
+    index().on(table.takenBy, table.startAt, table.id).where(isNotNull(table.takenBy)),
   ],
 );
 

@@ -1,1 +1,4 @@
-export {};
+export * from "./actions";
+export * from "./assignment";
+export * from "./changeRequest";
+export * from "./times";

@@ -1,1 +1,19 @@
-export const assignmentRefusals = {} as const;
+export const assignmentRefusals = {
+  NOTHING_CHANGED: [400, "Change the start, the end or the note"],
+  POSTER_ONLY: [403, "Only the guardian who posted this assignment can do that"],
+  TAKER_ONLY: [403, "Only the person who took this assignment can do that"],
+  TAKER_OR_POSTER_ONLY: [403, "Only the person who took or posted this assignment can do that"],
+  ALREADY_TAKEN: [409, "Already taken"],
+  NOT_TAKEN: [409, "Nobody holds this assignment now"],
+  ASSIGNMENT_DONE: [409, "This assignment is already done"],
+  ASSIGNMENT_CANCELLED: [409, "This assignment was cancelled"],
+  ASSIGNMENT_EXPIRED: [409, "This assignment has expired"],
+  ASSIGNMENT_ENDED: [409, "This assignment has ended, so it cannot be released"],
+  ASSIGNMENT_NOT_ENDED: [409, "An assignment can be marked done only after its end"],
+  NOT_LOGGING_TIME: [409, "Care can be logged from the start of an assignment until 12 hours after its end"],
+  TAKEN_SO_FIXED: [409, "Someone has taken this assignment, so it can no longer be edited"],
+  OVERLAP: [409, "This overlaps another assignment that you have taken"],
+  CHANGE_OVERLAPS: [409, "The new time overlaps another assignment that the sitter has taken"],
+  CHANGE_PENDING: [409, "A change is already waiting for an answer"],
+  CHANGE_CLOSED: [409, "This change is no longer waiting for an answer"],
+} as const;

@@ -1,0 +1,22 @@
+import { statusAt, type Assignment } from "@lullakin/contract";
+import { i18n } from "../../i18n";
+import type { Tone } from "../../theme/palettes";
+import { clockLabel, localTime } from "../../utils/time";
+import { STATUS_TONES } from "./statusTones";
+
+type Times = Pick<Assignment, "startAt" | "endAt">;
+
+/** "15:30–18:00", or "20:00–Sun 06:00" when it ends on another day. */
+export function hoursLabel({ startAt, endAt }: Times): string {
+  const end = localTime(endAt);
+  const clocks = { start: clockLabel(startAt), end: clockLabel(endAt) };
+  return end.hasSame(localTime(startAt), "day")
+    ? i18n.t("assignments:hours", clocks)
+    : i18n.t("assignments:hoursOvernight", { ...clocks, weekday: end.toLocaleString({ weekday: "short" }) });
+}
+
+export function statusBadge(assignment: Assignment, myId: string, now: number): { label: string; tone: Tone } {
+  const status = statusAt(assignment, now);
+  const word = status === "taken" && assignment.takenBy === myId ? "yours" : status;
+  return { label: i18n.t(`assignments:status.${word}`), tone: STATUS_TONES[status] };
+}
