@@ -2,6 +2,7 @@ import { z } from "zod";
 import type { Person } from "../account/user";
 import { clientId, type Instant } from "../fields";
 import { MAX_CHARACTERS } from "../limits";
+import type { Role } from "../members/membership";
 import { requiredText, typedText } from "../text";
 import { photoUrlField, type PhotoSize } from "./photo";
 
@@ -34,6 +35,10 @@ export interface Like {
   postId: string;
   userId: string;
   user: Person;
+}
+
+export function mayDeletePost(post: Pick<Post, "authorId">, member: { userId: string; role: Role }): boolean {
+  return post.authorId === member.userId || member.role === "guardian";
 }
 
 const POST_TEXT = { label: "A post", max: MAX_CHARACTERS.post, multiline: true };
