@@ -1,4 +1,6 @@
 CREATE TYPE "public"."assignment_status" AS ENUM('open', 'taken', 'done', 'cancelled', 'expired');--> statement-breakpoint
+CREATE TYPE "public"."care_type" AS ENUM('diaper', 'sleep', 'wake');--> statement-breakpoint
+CREATE TYPE "public"."diaper_kind" AS ENUM('wet', 'dirty', 'both');--> statement-breakpoint
 CREATE TYPE "public"."change_status" AS ENUM('pending', 'accepted', 'rejected', 'withdrawn', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('guardian', 'babysitter');--> statement-breakpoint
 CREATE TYPE "public"."membership_end_reason" AS ENUM('declined', 'withdrawn', 'removed', 'left');--> statement-breakpoint
@@ -33,6 +35,22 @@ CREATE TABLE "assignments" (
 CREATE TABLE "attempts" (
 	"key" text NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "care_logs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"assignment_id" uuid NOT NULL,
+	"child_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"type" "care_type" NOT NULL,
+	"diaper_kind" "diaper_kind",
+	"at" timestamp (3) with time zone NOT NULL,
+	"note" text,
+	"client_id" text,
+	"counted" boolean NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "care_logs_added_once" UNIQUE("assignment_id","author_id","client_id")
 );
 --> statement-breakpoint
 CREATE TABLE "change_requests" (
@@ -217,6 +235,9 @@ ALTER TABLE "assignment_holds" ADD CONSTRAINT "assignment_holds_user_id_users_id
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_posted_by_users_id_fk" FOREIGN KEY ("posted_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_taken_by_users_id_fk" FOREIGN KEY ("taken_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_logs" ADD CONSTRAINT "care_logs_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_logs" ADD CONSTRAINT "care_logs_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_logs" ADD CONSTRAINT "care_logs_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "change_requests" ADD CONSTRAINT "change_requests_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "change_requests" ADD CONSTRAINT "change_requests_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "change_requests" ADD CONSTRAINT "change_requests_requested_by_users_id_fk" FOREIGN KEY ("requested_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -249,6 +270,7 @@ CREATE INDEX "assignment_holds_assignment_id_index" ON "assignment_holds" USING 
 CREATE INDEX "assignments_group_id_start_at_id_index" ON "assignments" USING btree ("group_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "assignments_taken_by_start_at_id_index" ON "assignments" USING btree ("taken_by","start_at","id") WHERE "assignments"."taken_by" is not null;--> statement-breakpoint
 CREATE INDEX "attempts_key_at_index" ON "attempts" USING btree ("key","at");--> statement-breakpoint
+CREATE INDEX "care_logs_group_id_index" ON "care_logs" USING btree ("group_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "change_requests_one_pending" ON "change_requests" USING btree ("assignment_id") WHERE "change_requests"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "change_requests_assignment_id_index" ON "change_requests" USING btree ("assignment_id");--> statement-breakpoint
 CREATE INDEX "change_requests_group_id_status_index" ON "change_requests" USING btree ("group_id","status");--> statement-breakpoint

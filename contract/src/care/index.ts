@@ -1,1 +1,3 @@
-export {};
+export * from "./careLog";
+export * from "./timeline";
+export * from "./window";
