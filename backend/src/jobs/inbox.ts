@@ -1,3 +1,5 @@
-import type { TimedWork } from "./task";
+import { MAIL_UNREAD } from "../services/inbox/notify";
+import { mailUnread } from "../services/inbox/unreadMail";
+import { onJob, type TimedWork } from "./task";
 
-export const inboxJobs: TimedWork[] = [];
+export const inboxJobs: TimedWork[] = [onJob(MAIL_UNREAD, mailUnread)];

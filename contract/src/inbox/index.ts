@@ -1,2 +1,4 @@
+export * from "./entry";
 export * from "./kinds";
+export * from "./sentences";
 export * from "./toggles";

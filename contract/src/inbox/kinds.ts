@@ -37,3 +37,6 @@ export const NOTIFICATION_KINDS = {
 } as const satisfies Record<string, NotificationCategory>;
 
 export type NotificationKind = keyof typeof NOTIFICATION_KINDS;
+
+/** All that a person hears of a group that they are not in. */
+export const PARTING_KINDS: NotificationKind[] = ["joinDeclined", "removedFromGroup"];

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { NOTIFICATION_CATEGORIES } from "./kinds";
+import { NOTIFICATION_CATEGORIES, type NotificationCategory } from "./kinds";
 
 /** Only the choices that a person has made; a PATCH merges into them. */
 export const notificationTogglesSchema = z.partialRecord(
@@ -7,3 +7,12 @@ export const notificationTogglesSchema = z.partialRecord(
   z.boolean("A notification toggle must be true or false"),
 );
 export type NotificationToggles = z.output<typeof notificationTogglesSchema>;
+
+export function wantsPush(toggles: NotificationToggles, category: NotificationCategory): boolean {
+  return toggles[category] ?? true;
+}
+
+/** Chat and comments are frequent, so their mail waits to be chosen. */
+export function wantsMail(toggles: NotificationToggles, category: NotificationCategory): boolean {
+  return toggles[category] ?? (category !== "messages" && category !== "comments");
+}

@@ -1,7 +1,10 @@
-import type { NotificationKind } from "@lullakin/contract";
+import { MINUTE_MS, NOTIFICATION_KINDS, wantsMail, type NotificationKind } from "@lullakin/contract";
+import { and, eq, inArray, isNull, sql } from "drizzle-orm";
+import { onlyRow, prepared } from "../../database/statements";
 import type { Transaction } from "../../database/transaction";
-import { notifications } from "../../models/notifications";
+import { notifications, repeatActor, takesRepeats } from "../../models/notifications";
 import { signalPeople } from "../broadcast";
+import type { JobKind } from "../schedule";
 
 export interface Occurrence {
   kind: NotificationKind;
@@ -11,11 +14,96 @@ export interface Occurrence {
   actorId: string | null;
 }
 
-/** Puts an entry in each recipient's inbox. Nobody hears of their own action, except the answer to a change. */
+export const MAIL_UNREAD: JobKind<{ ids: string[] }> = { name: "mailUnread" };
+
+const MAIL_DELAY_MS = 2 * MINUTE_MS;
+/** In a lively thread, an unread entry is rewritten at most this often. */
+const CHAT_ENTRY_STEP_MS = MINUTE_MS;
+/** A repeat of these adds nothing to the first mail. Any other, such as a second release, is news again. */
+const MAILED_ONCE_WHILE_UNREAD: NotificationKind[] = ["messageSent", "commentAdded", "joinRequested"];
+
+const given = sql.placeholder;
+
+// Here and in settleEntries, rows are locked in the order of their owners, so parallel writers cannot deadlock.
+const upsertEntries = sql`
+  insert into notifications as earlier (user_id, group_id, kind, ref_id, actor_id, created_at, mail_due_at)
+  select id, ${given("groupId")}, ${given("kind")}, ${given("refId")}, ${given("actorId")}, ${given("now")},
+    case when coalesce((notification_toggles -> ${given("category")}::text)::boolean, ${given("mailedByDefault")})
+      then ${given("mailDueAt")}::timestamptz end
+  from users where id = any(${given("userIds")}) and deleted_at is null order by id
+  on conflict (ref_id, kind, user_id, ${repeatActor}) where ${takesRepeats} do update
+  set actor_id = excluded.actor_id, created_at = excluded.created_at, read_at = null,
+    mail_due_at = case when ${given("mailedOnce")} and earlier.read_at is null
+      then earlier.mail_due_at else excluded.mail_due_at end
+  where earlier.kind <> 'messageSent' or earlier.read_at is not null or earlier.created_at <= ${given("chatStepAgo")}
+  returning id, user_id, mail_due_at`;
+
+const queueMail = sql`(
+  select (graphile_worker.add_job(${MAIL_UNREAD.name}, json_build_object('ids', json_agg(id)),
+    run_at => ${given("mailDueAt")}, priority => 1)).id
+  from written where mail_due_at = ${given("mailDueAt")} having count(*) > 0)`;
+
+const writeEntries = prepared((db) => {
+  const written = db.$with("written", { id: notifications.id }).as(upsertEntries);
+  return db
+    .with(written)
+    .select({ told: sql<string[]>`coalesce(json_agg(user_id), '[]')`, mailJob: queueMail })
+    .from(written);
+});
+
+/**
+ * Puts an entry in each recipient's inbox and queues the mail for it, in one statement.
+ * Nobody hears of their own action, except the answer to a change.
+ */
 export async function notify(tx: Transaction, recipients: string[], occurrence: Occurrence): Promise<void> {
-  const tellsActor = occurrence.kind === "changeAccepted" || occurrence.kind === "changeRejected";
-  const userIds = [...new Set(recipients)].filter((userId) => tellsActor || userId !== occurrence.actorId);
+  const { kind, actorId } = occurrence;
+  const tellsActor = kind === "changeAccepted" || kind === "changeRejected";
+  const userIds = recipients.filter((userId) => tellsActor || userId !== actorId);
   if (userIds.length === 0) return;
-  await tx.db.insert(notifications).values(userIds.map((userId) => ({ ...occurrence, userId, createdAt: tx.now })));
-  signalPeople(tx, userIds, null, ["inbox"]);
+  const category = NOTIFICATION_KINDS[kind];
+  const { told } = onlyRow(
+    await writeEntries(tx.db).execute({
+      ...occurrence,
+      userIds,
+      category,
+      now: tx.now,
+      chatStepAgo: new Date(tx.now.getTime() - CHAT_ENTRY_STEP_MS),
+      mailDueAt: new Date(tx.now.getTime() + (category === "reminders" ? 0 : MAIL_DELAY_MS)),
+      mailedByDefault: wantsMail({}, category),
+      mailedOnce: MAILED_ONCE_WHILE_UNREAD.includes(kind),
+    }),
+  );
+  signalPeople(tx, told, null, ["inbox"]);
+}
+
+const settleEntries = prepared((db) => {
+  const matching = db
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(
+      and(
+        eq(notifications.refId, given("refId")),
+        eq(notifications.kind, given("kind")),
+        eq(notifications.groupId, given("groupId")),
+        eq(notifications.userId, sql`coalesce(${given("userId")}, ${notifications.userId})`),
+        isNull(notifications.readAt),
+      ),
+    )
+    .orderBy(notifications.userId, notifications.id)
+    .for("update");
+  return db
+    .update(notifications)
+    .set({ readAt: sql`${given("now")}` })
+    .where(inArray(notifications.id, matching))
+    .returning({ userId: notifications.userId });
+});
+
+/** Marks entries read because their matter is dealt with: everyone's, or one person's. They are then not mailed. */
+export async function settleNotifications(
+  tx: Transaction,
+  { userId, ...matter }: Omit<Occurrence, "actorId"> & { userId?: string },
+): Promise<void> {
+  const settled = await settleEntries(tx.db).execute({ ...matter, userId: userId ?? null, now: tx.now });
+  const owners = settled.map((entry) => entry.userId);
+  signalPeople(tx, owners, null, ["inbox"]);
 }

@@ -1,1 +1,1 @@
-export const inbox = {} as const;
+export const inbox = { title: "Inbox" } as const;

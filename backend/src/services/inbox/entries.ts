@@ -1,0 +1,91 @@
+import { PARTING_KINDS, type InboxEntry, type InboxPage, type NotificationKind } from "@lullakin/contract";
+import { and, desc, eq, inArray, isNull, or, sql, type SQL } from "drizzle-orm";
+import type { Context } from "../../context";
+import type { Database } from "../../database/connection";
+import { prepared } from "../../database/statements";
+import { assignments } from "../../models/assignments";
+import { groups } from "../../models/groups";
+import { memberships } from "../../models/memberships";
+import { notifications } from "../../models/notifications";
+import { users, type UserRow } from "../../models/users";
+import { cutPage, PAGE_FETCH, type Position } from "../../utils/paging";
+import { presentPerson } from "../account/profile";
+
+interface EntryRow extends Pick<InboxEntry, "id" | "userId" | "refId" | "groupId" | "groupName" | "gone"> {
+  kind: NotificationKind;
+  readAt: Date | null;
+  createdAt: Date;
+  startAt: Date | null;
+  actor: Pick<UserRow, "id" | "displayName" | "photoId"> | null;
+}
+
+interface EntryStatement {
+  execute(values: Record<string, unknown>): Promise<EntryRow[]>;
+}
+
+const given = sql.placeholder;
+const { id, userId, kind, refId, groupId, readAt, createdAt } = notifications;
+
+const ownerMaySee = or(
+  inArray(kind, PARTING_KINDS),
+  sql`${groupId} = any(array(select ${memberships.groupId} from ${memberships}
+    where ${memberships.userId} = ${given("userId")} and ${memberships.status} = 'active'))`,
+);
+
+const gone = sql<boolean>`case ${kind}
+  when 'joinRequested' then (select ${memberships.status} from ${memberships} where ${memberships.id} = ${refId})
+    is distinct from 'pending'
+  else false end`;
+
+function entriesWhere(...conditions: SQL[]): (db: Database) => EntryStatement {
+  return prepared((db) =>
+    db
+      .select({
+        ...{ id, userId, kind, refId, groupId, readAt, createdAt, gone },
+        groupName: groups.name,
+        startAt: assignments.startAt,
+        actor: { id: users.id, displayName: users.displayName, photoId: users.photoId },
+      })
+      .from(notifications)
+      .innerJoin(groups, eq(groups.id, groupId))
+      .leftJoin(users, eq(users.id, notifications.actorId))
+      .leftJoin(assignments, eq(assignments.id, refId))
+      .where(and(eq(userId, given("userId")), ownerMaySee, ...conditions))
+      .orderBy(desc(createdAt), desc(id))
+      .limit(PAGE_FETCH),
+  );
+}
+
+const beforeCursor = sql`(${createdAt}, ${id}) < (${given("at")}, ${given("id")})`;
+const selectPage = entriesWhere(beforeCursor);
+const selectUnreadPage = entriesWhere(beforeCursor, isNull(readAt));
+const selectOne = entriesWhere(eq(id, given("id")));
+
+const TOP = { at: "infinity", id: "00000000-0000-0000-0000-000000000000" };
+
+function presentEntry(row: EntryRow): InboxEntry {
+  return {
+    ...row,
+    readAt: row.readAt?.toISOString() ?? null,
+    createdAt: row.createdAt.toISOString(),
+    startAt: row.startAt?.toISOString() ?? null,
+    // Someone who was turned away does not learn by whom.
+    actor: row.actor && !PARTING_KINDS.includes(row.kind) ? presentPerson(row.actor) : null,
+  };
+}
+
+export async function listEntries(
+  { db }: Context,
+  ownerId: string,
+  { cursor, unread }: { cursor?: Position; unread?: boolean },
+): Promise<InboxPage> {
+  const fetched = await (unread ? selectUnreadPage : selectPage)(db).execute({ userId: ownerId, ...(cursor ?? TOP) });
+  const { rows, nextCursor } = cutPage(fetched, (row) => row.createdAt);
+  return { notifications: rows.map(presentEntry), nextCursor };
+}
+
+/** Null if the entry is someone else's, or is about a group that its owner is no longer in. */
+export async function findEntry({ db }: Context, ownerId: string, entryId: string): Promise<InboxEntry | null> {
+  const [row] = await selectOne(db).execute({ userId: ownerId, id: entryId });
+  return row ? presentEntry(row) : null;
+}

@@ -1,0 +1,77 @@
+import { DAY_MS, MINUTE_MS, NOTIFICATION_KINDS, wantsMail, type InboxEntry } from "@lullakin/contract";
+import { and, eq, gt, isNull, lte } from "drizzle-orm";
+import type { Context } from "../../context";
+import { entryLetter } from "../../mail/entryLetter";
+import type { Mail } from "../../mail/mailer";
+import { assignments } from "../../models/assignments";
+import { groups } from "../../models/groups";
+import { notifications } from "../../models/notifications";
+import { users } from "../../models/users";
+import { findEntry } from "./entries";
+
+/** Longer than a send can take, and shorter than the queue waits to rerun the job of a server that died. */
+const CLAIM_MS = 10 * MINUTE_MS;
+
+async function isStillNews({ db, clock }: Context, entry: InboxEntry, mailedAt: Date | null): Promise<boolean> {
+  if (entry.gone) return false;
+  // Withdrawing and asking again must not fill a guardian's mailbox.
+  if (entry.kind === "joinRequested") return !mailedAt || clock.now().getTime() - mailedAt.getTime() >= DAY_MS;
+  if (entry.kind !== "assignmentReminder") return true;
+  const stillTheirs = and(
+    eq(assignments.id, entry.refId),
+    eq(assignments.status, "taken"),
+    eq(assignments.takenBy, entry.userId),
+    gt(assignments.endAt, clock.now()),
+  );
+  return (await db.$count(assignments, stillTheirs)) > 0;
+}
+
+/** Judged when the mail is about to leave, since anything may have changed while it waited. */
+async function mailOwedFor(context: Context, id: string): Promise<Mail | null> {
+  const [found] = await context.db
+    .select({ owner: users, timeZone: groups.timeZone, mailedAt: notifications.mailedAt })
+    .from(notifications)
+    .innerJoin(users, and(eq(users.id, notifications.userId), isNull(users.deletedAt)))
+    .innerJoin(groups, eq(groups.id, notifications.groupId))
+    .where(eq(notifications.id, id));
+  const to = found?.owner.authSubject;
+  if (!to) return null;
+  const { owner, timeZone, mailedAt } = found;
+  const entry = await findEntry(context, owner.id, id);
+  if (!entry || !wantsMail(owner.notificationToggles, NOTIFICATION_KINDS[entry.kind])) return null;
+  if (!(await isStillNews(context, entry, mailedAt))) return null;
+  return entryLetter(entry, { to, timeZone, publicUrl: context.settings.publicUrl });
+}
+
+async function mailEntry(context: Context, id: string): Promise<void> {
+  const { db, mailer } = context;
+  const now = context.clock.now();
+  const claimedUntil = new Date(now.getTime() + CLAIM_MS);
+  // Putting the due time off claims the entry. A row lock would hold up the group's writes while SMTP is slow.
+  const claim = await db
+    .update(notifications)
+    .set({ mailDueAt: claimedUntil })
+    .where(and(eq(notifications.id, id), isNull(notifications.readAt), lte(notifications.mailDueAt, now)));
+  if (!claim.rowCount) return;
+
+  const stillClaimed = and(eq(notifications.id, id), eq(notifications.mailDueAt, claimedUntil));
+  let mail: Mail | null;
+  try {
+    mail = await mailOwedFor(context, id);
+    if (mail) await mailer.send(mail);
+  } catch (fault) {
+    await db.update(notifications).set({ mailDueAt: now }).where(stillClaimed);
+    throw fault;
+  }
+  await db
+    .update(notifications)
+    .set({ mailDueAt: null, mailedAt: mail ? now : undefined })
+    .where(stillClaimed);
+}
+
+/** Mails those of the entries that are still unread. A failure is thrown last, so that it holds up nobody else. */
+export async function mailUnread(context: Context, { ids }: { ids: string[] }): Promise<void> {
+  const faults: unknown[] = [];
+  for (const id of ids) await mailEntry(context, id).catch((fault: unknown) => faults.push(fault));
+  if (faults.length > 0) throw faults[0];
+}
