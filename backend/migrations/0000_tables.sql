@@ -120,6 +120,8 @@ CREATE TABLE "memberships" (
 	"end_reason" "membership_end_reason",
 	"needs_approval" boolean DEFAULT false NOT NULL,
 	"blocked" boolean DEFAULT false NOT NULL,
+	"dismissed" boolean DEFAULT false NOT NULL,
+	"came_by_code" boolean DEFAULT false NOT NULL,
 	"note" text,
 	"approved_by" uuid,
 	"points" integer DEFAULT 0 NOT NULL,

@@ -22,6 +22,10 @@ export const memberships = pgTable(
     /** Set for good by a removal or a decline: from then on, joining needs approval. */
     needsApproval: boolean().notNull().default(false),
     blocked: boolean().notNull().default(false),
+    /** Whether the person has acknowledged a decline or a removal. */
+    dismissed: boolean().notNull().default(false),
+    /** False only for a founder who has never left. */
+    cameByCode: boolean().notNull().default(false),
     note: text(),
     approvedBy: uuid().references(() => users.id),
     points: integer().notNull().default(0),

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { Person } from "../account/user";
 import type { Instant } from "../fields";
 
 export const ROLES = ["guardian", "babysitter"] as const;
@@ -29,4 +30,27 @@ export interface MyGroup {
   id: string;
   name: string;
   membership: Membership;
+}
+
+/** A row of Members. Only guardians get the optional fields, and the people who are pending or blocked. */
+export interface Member extends Membership, Omit<Person, "id"> {
+  /** Null for someone who is not in the group. */
+  joinedBy: "founding" | "code" | "approval" | null;
+  approvedBy: Person | null;
+  /** Verified by the mailed sign-in code. */
+  email?: string;
+  /** What a pending person wrote. It is erased when the request ends. */
+  note?: string | null;
+  blocked?: boolean;
+}
+
+/** A removal that the person has not acknowledged yet. */
+export interface Removal {
+  membershipId: string;
+  groupName: string;
+}
+
+export function isLastGuardian(activeMembers: Pick<Membership, "userId" | "role">[], userId: string): boolean {
+  const [first, second] = activeMembers.filter(({ role }) => role === "guardian");
+  return first?.userId === userId && !second;
 }

@@ -1,0 +1,35 @@
+import type { MyGroup } from "@lullakin/contract";
+import { useEffect, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../components/Button";
+import { useLeaveGroup } from "../../hooks/useMembers";
+import { ask, toast, usePrompts } from "../../stores/prompts";
+
+export function WithdrawButton({ group }: { group: MyGroup }): ReactNode {
+  const { t } = useTranslation("members");
+  const withdrawal = useLeaveGroup();
+
+  async function withdraw(): Promise<void> {
+    const confirmed = await ask({
+      title: t("withdraw.title"),
+      message: t("withdraw.message", { group: group.name }),
+      confirmLabel: t("withdraw.confirm"),
+      cancelLabel: t("withdraw.cancel"),
+      destructive: true,
+    });
+    if (!confirmed) return;
+    await withdrawal.mutateAsync(group.membership.id);
+    toast(t("withdraw.done"));
+  }
+
+  // An answer that arrives while the question is open ends it: confirming would then leave the group.
+  useEffect(
+    () => () => {
+      const { question } = usePrompts.getState();
+      if (question?.title === t("withdraw.title")) question.answer(false);
+    },
+    [t],
+  );
+
+  return <Button kind="secondary" label={t("withdraw.button")} busy={withdrawal.isPending} onPress={withdraw} />;
+}
