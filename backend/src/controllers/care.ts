@@ -8,7 +8,7 @@ export async function list({ context, caller, req, res }: Call): Promise<void> {
 }
 
 export async function create({ context, caller, req, res }: Call): Promise<void> {
-  const careLog = await addCareLog(context, caller, pathId(req), readInput(newCareLogSchema, req.body));
+  const careLog = await addCareLog(context, caller.user.id, pathId(req), readInput(newCareLogSchema, req.body));
   res.status(201).json({ careLog });
 }
 

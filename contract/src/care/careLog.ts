@@ -17,6 +17,7 @@ export interface CareLog {
   id: string;
   assignmentId: string;
   childId: string;
+  childName: string;
   type: CareType;
   diaperKind: DiaperKind | null;
   at: Instant;
@@ -32,7 +33,6 @@ const careEventSchema = z
   .object({
     type: z.enum(CARE_TYPES, "Choose diaper, sleep or wake"),
     diaperKind: z.enum(DIAPER_KINDS, "A diaper is wet, dirty or both").nullish(),
-    at: instant("Time").optional(),
     note: optionalText({ label: "Note", max: MAX_CHARACTERS.careNote, multiline: true }),
   })
   .refine(({ type, diaperKind }) => type !== "diaper" || diaperKind, {
@@ -41,7 +41,12 @@ const careEventSchema = z
   });
 
 export const newCareLogSchema = careEventSchema
-  .safeExtend({ childId: recordId, clientId: clientId.optional(), writtenAt: instant("writtenAt").optional() })
+  .safeExtend({
+    childId: recordId,
+    at: instant("Time").optional(),
+    clientId: clientId.optional(),
+    writtenAt: instant("writtenAt").optional(),
+  })
   .refine(({ type, diaperKind }) => type === "diaper" || !diaperKind, {
     path: ["diaperKind"],
     error: "Only a diaper can be wet or dirty",
@@ -52,4 +57,5 @@ export type NewCareLogBody = z.input<typeof newCareLogSchema>;
 /** The form takes several children and makes an entry for each. */
 export const careFormSchema = careEventSchema.safeExtend({
   childIds: z.array(z.string()).min(1, "Pick at least one child"),
+  at: z.date("Enter a whole date and time"),
 });

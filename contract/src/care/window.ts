@@ -1,7 +1,7 @@
+import { LOGGING_GRACE_MS } from "../assignments/times";
 import type { Instant } from "../fields";
-import { HOUR_MS, MINUTE_MS } from "../limits";
+import { MINUTE_MS } from "../limits";
 
-export const CARE_LOG_GRACE_MS = 12 * HOUR_MS;
 /** How far a phone's clock may differ from the server's and still be believed. */
 export const PHONE_CLOCK_SLACK_MS = 5 * MINUTE_MS;
 
@@ -13,7 +13,7 @@ interface Sitting {
 /** Where a moment lies against the time for logging: from the start until 12 hours after the end. */
 export function placeInCareWindow({ startAt, endAt }: Sitting, moment: number): "before" | "within" | "after" {
   if (moment < new Date(startAt).getTime()) return "before";
-  return moment > new Date(endAt).getTime() + CARE_LOG_GRACE_MS ? "after" : "within";
+  return moment > new Date(endAt).getTime() + LOGGING_GRACE_MS ? "after" : "within";
 }
 
 /** Why an entry written at `now` cannot carry the time `at`; null if it can. */

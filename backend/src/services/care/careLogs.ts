@@ -1,10 +1,12 @@
-import { MAX_CARE_LOGS, type CareLog, type NewCareLog, type Person } from "@lullakin/contract";
+import { MAX_CARE_LOGS, type CareLog, type NewCareLog } from "@lullakin/contract";
 import { and, count, eq, isNull, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../../context";
+import type { Database } from "../../database/connection";
 import { onlyRow, prepared } from "../../database/statements";
 import { transact } from "../../database/transaction";
 import { assignments } from "../../models/assignments";
 import { careLogs, type CareLogRow } from "../../models/careLogs";
+import { children } from "../../models/children";
 import { users } from "../../models/users";
 import { Refusal } from "../../utils/refusal";
 import { lockRecord, readRecord } from "../access";
@@ -22,20 +24,35 @@ function countOf(condition: SQL): SQL<number> {
   return sql`count(*) filter (where ${condition})`.mapWith(Number);
 }
 
-const selectLog = prepared((db) =>
-  db
-    .select({ row: careLogs, author: { id: users.id, displayName: users.displayName, photoId: users.photoId } })
-    .from(careLogs)
-    .innerJoin(users, eq(users.id, careLogs.authorId))
-    .where(and(inAssignment, standing))
-    .orderBy(careLogs.at, careLogs.id),
-);
-const selectReplayed = prepared((db) =>
-  db
-    .select()
-    .from(careLogs)
-    .where(and(inAssignment, byAuthor, eq(careLogs.clientId, sql.placeholder("clientId")))),
-);
+function entriesWhere(
+  condition: SQL | undefined,
+): (db: Database, values: Record<string, unknown>) => Promise<CareLog[]> {
+  const select = prepared((db) =>
+    db
+      .select({
+        row: careLogs,
+        childName: children.name,
+        author: { id: users.id, displayName: users.displayName, photoId: users.photoId },
+      })
+      .from(careLogs)
+      .innerJoin(children, eq(children.id, careLogs.childId))
+      .innerJoin(users, eq(users.id, careLogs.authorId))
+      .where(condition)
+      .orderBy(careLogs.at, careLogs.id),
+  );
+  return async (db, values) =>
+    (await select(db).execute(values)).map(({ row: { groupId, counted, ...row }, childName, author }) => ({
+      ...row,
+      childName,
+      author: presentPerson(author),
+      at: row.at.toISOString(),
+      deletedAt: row.deletedAt?.toISOString() ?? null,
+    }));
+}
+
+const readLog = entriesWhere(and(inAssignment, standing));
+const readReplayed = entriesWhere(and(inAssignment, byAuthor, eq(careLogs.clientId, sql.placeholder("clientId"))));
+const readEntry = entriesWhere(eq(careLogs.id, sql.placeholder("id")));
 const selectCounts = prepared((db) =>
   db
     .select({
@@ -48,45 +65,37 @@ const selectCounts = prepared((db) =>
     .where(inAssignment),
 );
 
-function presentCareLog({ groupId, counted, ...row }: CareLogRow, author: Person): CareLog {
-  return { ...row, author, at: row.at.toISOString(), deletedAt: row.deletedAt?.toISOString() ?? null };
-}
-
 export async function listCareLogs(context: Context, caller: Caller, assignmentId: string): Promise<CareLog[]> {
   await readRecord(context, caller, assignments, assignmentId);
-  const rows = await selectLog(context.db).execute({ assignmentId });
-  return rows.map(({ row, author }) => presentCareLog(row, presentPerson(author)));
+  return readLog(context.db, { assignmentId });
 }
 
 export function addCareLog(
   context: Context,
-  caller: Caller,
+  authorId: string,
   assignmentId: string,
   entry: NewCareLog,
 ): Promise<CareLog> {
-  const author = presentPerson(caller.user);
   const { childId, type, diaperKind, note, clientId } = entry;
-  const origin = { assignmentId, authorId: author.id, clientId };
+  const origin = { assignmentId, authorId, clientId };
 
   return transact(context, async (tx) => {
     // The assignment's lock makes its entries take turns, which keeps the counts below exact.
-    const { record, access } = await lockRecord(tx, author.id, assignments, assignmentId);
-    const [replayed] = clientId ? await selectReplayed(tx.db).execute(origin) : [];
-    if (replayed) return presentCareLog(replayed, author);
+    const { record, access } = await lockRecord(tx, authorId, assignments, assignmentId);
+    const [replayed] = clientId ? await readReplayed(tx.db, origin) : [];
+    if (replayed) return replayed;
 
-    const at = await admitEntry(tx, record, author.id, entry);
+    const at = await admitEntry(tx, record, authorId, entry);
     const before = onlyRow(await selectCounts(tx.db).execute(origin));
     if (before.all >= MAX_CARE_LOGS) throw new Refusal("CARE_LOG_FULL");
     const counted = before.ownStanding === before.ownCounted;
-    const row = onlyRow(
-      await tx.db
-        .insert(careLogs)
-        .values({ ...origin, groupId: access.groupId, childId, type, diaperKind, at, note, counted })
-        .returning(),
-    );
-    if (counted) await rewardCareLog(tx, access, author.id, before.counted);
+    const added = await tx.db
+      .insert(careLogs)
+      .values({ ...origin, groupId: access.groupId, childId, type, diaperKind, at, note, counted })
+      .returning({ id: careLogs.id });
+    if (counted) await rewardCareLog(tx, access, authorId, before.counted);
     signalGroup(tx, access, ["careLogs"]);
-    return presentCareLog(row, author);
+    return onlyRow(await readEntry(tx.db, onlyRow(added)));
   });
 }
 

@@ -1,1 +1,46 @@
-export const care = {} as const;
+export const care = {
+  title: "Care log",
+  addEntry: "Add log entry",
+  types: { diaper: "Diaper", sleep: "Sleep", wake: "Wake" },
+  diaperKinds: { wet: "Wet", dirty: "Dirty", both: "Both" },
+  events: {
+    diaper: "{{name}} had a diaper change",
+    wet: "{{name}} had a wet diaper",
+    dirty: "{{name}} had a dirty diaper",
+    both: "{{name}} had a wet and dirty diaper",
+    sleep: "{{name}} fell asleep",
+    wake: "{{name}} woke up",
+  },
+  slept: "Slept {{duration}}",
+  noSleep: "No sleep logged",
+  loggedBy: "Logged by {{names}}",
+  empty: {
+    upcoming: "Diapers and sleep show here once the assignment starts.",
+    mine: "Nothing logged yet. The family sees each entry as you add it.",
+    running: "Nothing logged yet.",
+    over: "Nothing was logged.",
+  },
+  notLoaded: "Earlier entries didn’t load.",
+  notLoadedOffline: "Any earlier entries will show when you’re back online.",
+  who: "Who? Pick one or more",
+  quick: {
+    diaper: "Log a diaper",
+    sleep: "Log sleep",
+    wake: "Log waking up",
+    now: { sleep: "Fell asleep now", wake: "Woke up now" },
+    more: "Change the time or add a note",
+  },
+  form: {
+    type: "What happened?",
+    diaperKind: "The diaper was",
+    time: "Time",
+    note: "Note (optional)",
+    closed: "You can’t add to this log.",
+  },
+  remove: {
+    label: "Delete: {{event}}, {{clock}}",
+    title: "Delete this entry?",
+    message: "“{{event}}” at {{clock}} will leave the log for everyone.",
+    confirm: "Delete entry",
+  },
+} as const;

@@ -1,1 +1,29 @@
-export const trophies = {} as const;
+export const trophies = {
+  title: "Trophies",
+  levelWord: "Level",
+  level: "Level {{level, number}}",
+  points_one: "{{count, number}} point",
+  points_other: "{{count, number}} points",
+  toNextLevel: "{{left, number}} more to reach level {{level, number}} in {{group}}",
+  earned: "Earned",
+  noneYet: "No trophies yet. Your first sitting, care log entry or Oss post earns one.",
+  locked: "Locked",
+  share: "{{done, number}} of {{threshold, number}}",
+  goals: {
+    assignmentsDone_one: "Finish an assignment",
+    assignmentsDone_other: "Finish {{count, number}} assignments",
+    logsAdded_one: "Add a care log entry",
+    logsAdded_other: "Add {{count, number}} care log entries",
+    postsMade_one: "Share a post on Oss",
+    postsMade_other: "Share {{count, number}} posts on Oss",
+  },
+  earning: {
+    title: "How to earn points",
+    gain: "+{{points, number}}",
+    assignmentsDone: "When it is marked done",
+    logsAdded: "Up to {{careLogCap, number}} points per assignment",
+    postsMade: "Up to {{postCap, number}} points a day",
+  },
+  newTrophy: "New trophy",
+  announcement: "New trophy: {{title}}",
+} as const;

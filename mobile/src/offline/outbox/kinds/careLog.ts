@@ -1,20 +1,17 @@
-import type { Instant } from "@lullakin/contract";
-import { momentLabel } from "../../../utils/time";
+import type { CareLog, NewCareLogBody } from "@lullakin/contract";
+import { careSentence } from "../../../utils/careSentence";
 import { untilReadAgain } from "../../untilRead";
 import type { OutboxKind } from "../kind";
 
-export interface CareLogPayload {
-  assignmentId: string;
-  childId: string;
-  type: "diaper" | "sleep" | "wake";
-  diaperKind?: "wet" | "dirty" | "both" | null;
-  at: Instant;
-  note?: string | null;
-}
+/** Without `at`, an entry takes the time at which it was written. */
+export type CareDetails = Pick<NewCareLogBody, "type" | "diaperKind" | "at" | "note">;
+
+/** The child's name is kept so that an unsent entry stays readable after its group has left the device. */
+export type CareLogPayload = CareDetails & Pick<CareLog, "assignmentId" | "childId" | "childName">;
 
 export const careLogKind: OutboxKind<CareLogPayload> = {
-  deliver: ({ clientId, writtenAt, payload: { assignmentId, ...entry } }, { request }) =>
+  deliver: ({ clientId, writtenAt, payload: { assignmentId, childName, ...entry } }, { request }) =>
     request("post", `/assignments/${assignmentId}/care-logs`, { data: { ...entry, clientId, writtenAt } }),
   relist: ({ groupId }, { client }) => untilReadAgain(client, groupId, ["careLogs"]),
-  summarize: ({ at, note }) => [momentLabel(at), note].filter(Boolean).join(" · "),
+  summarize: (payload) => [careSentence(payload), payload.note].filter(Boolean).join(" · "),
 };
