@@ -30,6 +30,11 @@ const environmentSchema = z.object({
   TRUST_PROXY: wholeNumber(0, 10, 0),
   API_RATE_LIMIT: wholeNumber(1, Number.MAX_SAFE_INTEGER, 600),
   LOG_LEVEL: z.enum(["info", "warn", "error", "silent"], "must be info, warn, error or silent").default("info"),
+  // Every app is told this value, so the old form with a secret after the key is refused.
+  SENTRY_DSN: z
+    .url({ abort: true, ...expecting("a public DSN like https://key@o1.ingest.sentry.io/2") })
+    .regex(/^https?:\/\/\w+@[\w.-]+(:\d+)?(\/[\w.-]+)*\/\d+$/)
+    .optional(),
   APPLE_APP_ID: z
     .string()
     .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, "must look like TEAMID1234.app.lullakin")
@@ -72,6 +77,7 @@ export function readEnvironment(variables: NodeJS.ProcessEnv): Environment | { p
       apiRateLimit: data.API_RATE_LIMIT,
       redirectUris: [`${APP_SCHEME}://auth`, `${data.PUBLIC_URL}/auth`],
       appOrigins: [],
+      sentryDsn: data.SENTRY_DSN,
       appleAppId: data.APPLE_APP_ID,
       androidApp: data.ANDROID_CERT_SHA256 && {
         packageName: data.ANDROID_PACKAGE,

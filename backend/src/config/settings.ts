@@ -15,6 +15,8 @@ export interface Settings {
   appOrigins: string[];
   /** The web export to serve, if this server serves one. */
   webFolder?: string;
+  /** Turns on the apps' crash reports. */
+  sentryDsn?: string;
   /** "TEAMID.bundle.id": turns on universal links. */
   appleAppId?: string;
   /** Turns on Android app links. */

@@ -1,8 +1,9 @@
 import { userChangesSchema } from "@lullakin/contract";
+import { eraseGroup } from "../services/account/groupDeletion";
 import { changeProfile, presentUser } from "../services/account/profile";
 import { closeSession } from "../services/signIn/sessions";
 import { readInput } from "../utils/refusal";
-import type { Call } from "./call";
+import { pathId, type Call } from "./call";
 
 export function show({ caller, res }: Call): void {
   res.json({ user: presentUser(caller.user) });
@@ -10,6 +11,11 @@ export function show({ caller, res }: Call): void {
 
 export async function change({ context, caller, req, res }: Call): Promise<void> {
   res.json({ user: await changeProfile(context, caller.user.id, readInput(userChangesSchema, req.body)) });
+}
+
+export async function removeGroup({ context, caller, req, res }: Call): Promise<void> {
+  await eraseGroup(context, caller.user.id, pathId(req));
+  res.status(204).end();
 }
 
 export async function signOut({ context, caller, res }: Call): Promise<void> {

@@ -15,7 +15,8 @@ function sourceOf(address: string): string {
   return protocol.startsWith("http") ? origin : protocol;
 }
 
-export function pageHeaders({ publicUrl, redirectUris }: Settings): RequestHandler {
+export function pageHeaders({ publicUrl, redirectUris, sentryDsn }: Settings): RequestHandler {
+  const crashReports = sentryDsn ? [sourceOf(sentryDsn)] : [];
   return helmet({
     contentSecurityPolicy: {
       directives: {
@@ -23,7 +24,7 @@ export function pageHeaders({ publicUrl, redirectUris }: Settings): RequestHandl
         formAction: ["'self'", ...redirectUris.map(sourceOf)],
         imgSrc: ["'self'", "blob:", "data:"],
         // Older Safari does not count a WebSocket to the same host as 'self'.
-        connectSrc: ["'self'", "blob:", "data:", publicUrl.replace(/^http/, "ws")],
+        connectSrc: ["'self'", "blob:", "data:", publicUrl.replace(/^http/, "ws"), ...crashReports],
         // The QR scanner is WebAssembly.
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         upgradeInsecureRequests: publicUrl.startsWith("https:") ? [] : null,

@@ -1,4 +1,4 @@
-import type { NotificationToggles } from "@lullakin/contract";
+import type { NotificationToggles, ThemeId } from "@lullakin/contract";
 import { boolean, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instantColumn } from "./columns";
 
@@ -9,7 +9,7 @@ export const users = pgTable("users", {
   displayName: text().notNull().default(""),
   photoId: uuid(),
   isPro: boolean().notNull().default(false),
-  themeId: text().notNull().default("default"),
+  themeId: text().$type<ThemeId>().notNull().default("default"),
   pushToken: text(),
   notificationToggles: jsonb().$type<NotificationToggles>().notNull().default({}),
   createdAt: instantColumn().notNull(),

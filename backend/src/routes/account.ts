@@ -4,5 +4,6 @@ import type { Route } from "./route";
 export const accountRoutes: Route[] = [
   ["get", "/me", account.show],
   ["patch", "/me", account.change],
+  ["delete", "/groups/:id", account.removeGroup],
   ["delete", "/auth/session", account.signOut],
 ];

@@ -1,1 +1,4 @@
+export * from "./appConfig";
+export * from "./deletion";
+export * from "./themes";
 export * from "./user";

@@ -1,4 +1,4 @@
-import type { Session, SessionRequest, User, UserChanges } from "@lullakin/contract";
+import type { AppConfig, Session, SessionRequest, User, UserChanges } from "@lullakin/contract";
 import { request } from "./http";
 
 export function postSession(data: SessionRequest): Promise<Session> {
@@ -15,4 +15,16 @@ export async function getProfile(): Promise<User> {
 
 export async function patchProfile(data: UserChanges): Promise<User> {
   return (await request<{ user: User }>("patch", "/me", { data })).user;
+}
+
+export function deleteProfile(): Promise<void> {
+  return request("delete", "/me");
+}
+
+export function deleteGroup(groupId: string): Promise<void> {
+  return request("delete", `/groups/${groupId}`);
+}
+
+export async function getAppConfig(): Promise<AppConfig> {
+  return (await request<{ config: AppConfig }>("get", "/app-config")).config;
 }

@@ -1,13 +1,9 @@
 import { useColorScheme } from "react-native";
-import { DUSK_GRADIENT, dayPalette, nightPalette, type Palette } from "./palettes";
-
-export interface Look {
-  colors: Palette;
-  gradient: readonly [string, string];
-  isDark: boolean;
-}
+import { useTier } from "../stores/tier";
+import { THEMES, type Look } from "./themes";
 
 export function useLook(): Look {
-  const isDark = useColorScheme() === "dark";
-  return { colors: isDark ? nightPalette : dayPalette, gradient: DUSK_GRADIENT, isDark };
+  const themeId = useTier((tier) => tier.themeId);
+  const scheme = useColorScheme() === "dark" ? "dark" : "light";
+  return THEMES[themeId][scheme];
 }

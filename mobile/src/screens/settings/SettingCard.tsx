@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { Card } from "../../components/Card";
+import { Icon } from "../../components/Icon";
+import { Column, Row } from "../../components/Layout";
+import { ListRow } from "../../components/ListRow";
+import type { PressHandler } from "../../components/Touchable";
+
+interface Props {
+  leading: ReactNode;
+  title: string;
+  detail: string;
+  spokenLabel?: string;
+  onPress: PressHandler;
+}
+
+/** A setting that opens a screen of its own. */
+export function SettingCard({ spokenLabel, onPress, ...row }: Props): ReactNode {
+  return (
+    <Card press={{ label: spokenLabel ?? `${row.title}. ${row.detail}`, onPress }}>
+      <Row>
+        <Column grow>
+          <ListRow {...row} />
+        </Column>
+        <Icon name="chevron-forward" />
+      </Row>
+    </Card>
+  );
+}
