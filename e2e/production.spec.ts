@@ -26,7 +26,15 @@ test("the server names every missing setting and exits", () => {
 });
 
 test("no production bundle holds a stand-in, a test login or sample data", () => {
-  const marks = ["/dev/sessions", "/dev/mailbox", "Development sign-in", "lullakin_dev", "Peanuts"];
+  const marks = [
+    "/dev/sessions",
+    "/dev/mailbox",
+    "/dev/purchase",
+    "Sandbox store",
+    "Development sign-in",
+    "lullakin_dev",
+    "Peanuts",
+  ];
   const [development, production] = [
     readAll(["dev/app/src", "dev/server/src"]),
     readAll(["backend/dist", "mobile/dist"]),

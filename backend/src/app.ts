@@ -1,6 +1,7 @@
 import cors from "cors";
 import express, { type Express } from "express";
 import type { Context } from "./context";
+import { showAppConfig } from "./controllers/appConfig";
 import { reportHealth } from "./controllers/health";
 import { answerFaults, refuseUnknownRoute } from "./middleware/faults";
 import { dataHeaders } from "./middleware/headers";
@@ -27,6 +28,7 @@ export function assembleApp(context: Context, extend?: Extension): Express {
     app[method](`/api${path}`, dataHeaders, readJson, signedIn(context, controller));
   }
   app.get("/health", reportHealth(context));
+  app.get("/api/app-config", dataHeaders, showAppConfig(context));
   app.use("/api/auth", signInRouter(context));
   app.use("/.well-known", appLinkRouter(context));
   extend?.(app, context);

@@ -17,9 +17,7 @@ import { COLUMN_WIDTH } from "./theme/scales";
 import { useLook } from "./theme/useLook";
 
 function Stage(): ReactNode {
-  const ready = useLaunch();
   const session = useSessionStore((state) => state.session);
-  if (!ready) return <Spinner />;
   if (!session) return <WelcomeScreen />;
   return (
     <AccountScope key={session.token} session={session}>
@@ -32,13 +30,13 @@ function Stage(): ReactNode {
 
 export function App(): ReactNode {
   const { colors } = useLook();
+  // Above the boundary, so that the way back from a crash does not follow the opening link again.
+  const ready = useLaunch();
   return (
     <SafeAreaProvider style={{ backgroundColor: colors.page }}>
       <SafeAreaView edges={["left", "right"]} style={styles.page}>
         <View role="main" style={styles.column}>
-          <CrashBoundary>
-            <Stage />
-          </CrashBoundary>
+          <CrashBoundary>{ready ? <Stage /> : <Spinner />}</CrashBoundary>
           <Toast />
           <Dialog />
         </View>
