@@ -17,7 +17,7 @@ import { TROPHY_ICONS } from "./trophyIcons";
 const MOMENT_MS = 4000;
 
 const Flourish = loadLater<{ children: ReactNode }>(
-  async () => (await import("./Flourish")).Flourish,
+  async () => (await import("../motion")).Flourish,
   ({ children }) => children,
 );
 
