@@ -1,3 +1,9 @@
+import { NativeModules } from "react-native";
+
+for (const picker of ["RNCDatePicker", "RNCTimePicker", "RNCMaterialDatePicker", "RNCMaterialTimePicker"]) {
+  NativeModules[picker] = { open: jest.fn() };
+}
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
