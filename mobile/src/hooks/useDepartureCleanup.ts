@@ -4,6 +4,7 @@ import { getMyRemovals } from "../api/members";
 import { i18n } from "../i18n";
 import { forgetOtherGroups } from "../offline/forgetGroups";
 import { ask } from "../stores/prompts";
+import { retractQuestion } from "../stores/retractQuestion";
 import { useMyGroups } from "./useGroups";
 import { useMe } from "./useMe";
 import { useDismissEnding } from "./useMembers";
@@ -14,11 +15,14 @@ function useRemovalNews(): void {
   const { membershipId, groupName } = useRead(["groups", null, "removals"], getMyRemovals).data?.[0] ?? {};
   const { mutate: dismiss } = useDismissEnding();
   useEffect(() => {
-    if (!membershipId) return;
-    void ask({
-      title: i18n.t("members:removed.title", { group: groupName }),
-      message: i18n.t("members:removed.message"),
-    }).then(() => dismiss(membershipId));
+    if (!membershipId || !groupName) return;
+    const title = i18n.t("members:removed.title", { group: groupName });
+    let standing = true;
+    void ask({ title, message: i18n.t("members:removed.message") }).then(() => standing && dismiss(membershipId));
+    return () => {
+      standing = false;
+      retractQuestion(title);
+    };
   }, [membershipId, groupName, dismiss]);
 }
 

@@ -17,6 +17,11 @@ export function useMembers(groupId: string): Read<Member[]> {
   return useRead(["members", groupId], () => getMembers(groupId));
 }
 
+/** Asks the server and never the cache: for a decision that hangs on who is a guardian right now. */
+export function useMemberLookup(): Action<string, Member[]> {
+  return useAction(getMembers, []);
+}
+
 export function useApproveRequest(): Action<About<RoleChange>, Membership> {
   return useAction(postApproval, ["members"]);
 }

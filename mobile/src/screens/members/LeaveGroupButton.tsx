@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { useChosenGroup } from "../../hooks/useGroups";
-import { useLeaveGroup, useMembers } from "../../hooks/useMembers";
+import { useLeaveGroup, useMemberLookup } from "../../hooks/useMembers";
 import { openGroup, useAppNavigation } from "../../navigation/routes";
 import { ask, toast } from "../../stores/prompts";
 import { lastGuardianAdvice } from "./lastGuardian";
@@ -12,15 +12,16 @@ import { WithdrawButton } from "./WithdrawButton";
 function MemberLeaveButton({ group: { id, name: group, membership } }: { group: MyGroup }): ReactNode {
   const { t } = useTranslation("members");
   const navigation = useAppNavigation();
-  const active = useMembers(id).data?.filter(({ status }) => status === "active") ?? [];
+  const lookup = useMemberLookup();
   const departure = useLeaveGroup();
 
-  async function explain(): Promise<void> {
-    const confirmLabel = active.length > 1 ? t("lastGuardian.openMembers") : undefined;
-    if (await ask({ ...lastGuardianAdvice(group, active), confirmLabel })) openGroup(id, "/family/members");
-  }
-
   async function leave(): Promise<void> {
+    const active = (await lookup.mutateAsync(id)).filter(({ status }) => status === "active");
+    if (isLastGuardian(active, membership.userId)) {
+      const confirmLabel = active.length > 1 ? t("lastGuardian.openMembers") : undefined;
+      if (await ask({ ...lastGuardianAdvice(group, active), confirmLabel })) openGroup(id, "/family/members");
+      return;
+    }
     const warning = { title: t("leave.title", { group }), message: t("leave.message") };
     if (!(await ask({ ...warning, confirmLabel: t("leave.confirm"), destructive: true }))) return;
     await departure.mutateAsync(membership.id);
@@ -33,8 +34,8 @@ function MemberLeaveButton({ group: { id, name: group, membership } }: { group: 
       kind="secondary"
       icon="exit-outline"
       label={t("leave.button")}
-      busy={departure.isPending}
-      onPress={isLastGuardian(active, membership.userId) ? explain : leave}
+      busy={lookup.isPending || departure.isPending}
+      onPress={leave}
     />
   );
 }

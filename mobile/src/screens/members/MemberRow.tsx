@@ -57,7 +57,7 @@ export function MemberRow({ member, among }: Props): ReactNode {
   const avatar = <Avatar person={member} tone={ROLE_TONES[role]} />;
   const title = isMe ? t("you", { name }) : name;
   const joined = t(`joined.${member.joinedBy ?? "code"}`, {
-    name: member.approvedBy?.displayName,
+    name: member.approvedBy?.displayName ?? "",
     date: shortDateLabel(member.joinedAt ?? member.requestedAt),
   });
   return (

@@ -22,7 +22,7 @@ export function RequestCard({ request }: { request: Member }): ReactNode {
   const approval = useApproveRequest();
   const decline = useDeclineRequest();
   const [declining, setDeclining] = useState(false);
-  const { id, displayName: name, email, note } = request;
+  const { id, displayName: name, email = "", note } = request;
   const otherRole = request.role === "guardian" ? "babysitter" : "guardian";
   const answering = approval.isPending || decline.isPending;
 

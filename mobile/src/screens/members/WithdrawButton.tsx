@@ -3,7 +3,8 @@ import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { useLeaveGroup } from "../../hooks/useMembers";
-import { ask, toast, usePrompts } from "../../stores/prompts";
+import { ask, toast } from "../../stores/prompts";
+import { retractQuestion } from "../../stores/retractQuestion";
 
 export function WithdrawButton({ group }: { group: MyGroup }): ReactNode {
   const { t } = useTranslation("members");
@@ -23,13 +24,7 @@ export function WithdrawButton({ group }: { group: MyGroup }): ReactNode {
   }
 
   // An answer that arrives while the question is open ends it: confirming would then leave the group.
-  useEffect(
-    () => () => {
-      const { question } = usePrompts.getState();
-      if (question?.title === t("withdraw.title")) question.answer(false);
-    },
-    [t],
-  );
+  useEffect(() => () => retractQuestion(t("withdraw.title")), [t]);
 
   return <Button kind="secondary" label={t("withdraw.button")} busy={withdrawal.isPending} onPress={withdraw} />;
 }
