@@ -4,12 +4,12 @@ import type { assignmentRefusals } from "./refusals";
 import { LOGGING_GRACE_MS, statusAt } from "./times";
 
 export const ASSIGNMENT_ACTIONS = [
-  "take",
   "edit",
-  "cancel",
+  "take",
+  "proposeChange",
   "release",
   "done",
-  "proposeChange",
+  "cancel",
   "withdrawChange",
   "answerChange",
   "addLog",

@@ -29,6 +29,9 @@ export function movedTo(span: Span, startAt: Date): Span {
 export function timeFault({ startAt, endAt }: Span, now: number, current?: Span): TimeFault | null {
   const start = startAt.getTime();
   const length = endAt.getTime() - start;
+  if (Number.isNaN(length)) {
+    return { field: Number.isNaN(start) ? "startAt" : "endAt", message: "Enter a whole date and time" };
+  }
   if (start <= now && start !== current?.startAt.getTime()) {
     return { field: "startAt", message: "Start cannot be in the past" };
   }

@@ -14,6 +14,7 @@ import { changeRequests } from "../../models/changeRequests";
 import { Refusal } from "../../utils/refusal";
 import { lockAccount, readRecord } from "../access";
 import { signalGroup } from "../broadcast";
+import { settleNotifications } from "../inbox/notify";
 import type { Caller } from "../signIn/sessions";
 import { actingPosters, tellAbout } from "./audience";
 import { lockAssignment, refuseOverlap, requireAction, requireSoundTimes } from "./rules";
@@ -89,6 +90,7 @@ export async function settleChange(
     if (assignment.pendingChange?.id !== id) throw new Refusal("CHANGE_CLOSED");
 
     if (status === "accepted") await applyChange(tx, assignment, assignment.pendingChange);
+    await settleNotifications(tx, { kind: "changeRequested", groupId: access.groupId, refId: assignmentId });
     if (status !== "withdrawn") {
       const kind = status === "accepted" ? "changeAccepted" : "changeRejected";
       await tellAbout(tx, assignment, kind, [requestedBy, userId], userId);

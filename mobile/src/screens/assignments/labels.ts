@@ -1,10 +1,10 @@
-import { statusAt, type Assignment } from "@lullakin/contract";
+import { statusAt, type Assignment, type Span } from "@lullakin/contract";
 import { i18n } from "../../i18n";
 import type { Tone } from "../../theme/palettes";
-import { clockLabel, localTime } from "../../utils/time";
+import { clockLabel, dayLabel, localTime } from "../../utils/time";
 import { STATUS_TONES } from "./statusTones";
 
-type Times = Pick<Assignment, "startAt" | "endAt">;
+type Times = Span | Pick<Assignment, keyof Span>;
 
 /** "15:30–18:00", or "20:00–Sun 06:00" when it ends on another day. */
 export function hoursLabel({ startAt, endAt }: Times): string {
@@ -19,4 +19,9 @@ export function statusBadge(assignment: Assignment, myId: string, now: number): 
   const status = statusAt(assignment, now);
   const word = status === "taken" && assignment.takenBy === myId ? "yours" : status;
   return { label: i18n.t(`assignments:status.${word}`), tone: STATUS_TONES[status] };
+}
+
+/** The day above the hours. */
+export function dayAndHours(times: Times): string {
+  return `${dayLabel(times.startAt)}\n${hoursLabel(times)}`;
 }
