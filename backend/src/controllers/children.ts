@@ -1,5 +1,5 @@
 import { childChangesSchema, newChildSchema } from "@lullakin/contract";
-import { addChild, editChild, listChildren } from "../services/children/children";
+import { addChild, editChild, listChildren, removeChild } from "../services/children/children";
 import { readInput } from "../utils/refusal";
 import { pathId, type Call } from "./call";
 
@@ -14,4 +14,9 @@ export async function add({ context, caller, req, res }: Call): Promise<void> {
 
 export async function edit({ context, caller, req, res }: Call): Promise<void> {
   res.json({ child: await editChild(context, caller.user.id, pathId(req), readInput(childChangesSchema, req.body)) });
+}
+
+export async function remove({ context, caller, req, res }: Call): Promise<void> {
+  await removeChild(context, caller.user.id, pathId(req));
+  res.status(204).end();
 }

@@ -5,4 +5,5 @@ export const childRoutes: Route[] = [
   ["get", "/groups/:id/children", children.list],
   ["post", "/groups/:id/children", children.add],
   ["patch", "/children/:id", children.edit],
+  ["delete", "/children/:id", children.remove],
 ];

@@ -20,7 +20,9 @@ export function entryLinkLine(publicUrl: string, assignmentId: string): string {
   return `Open in Lullakin: ${publicUrl}/assignments/${assignmentId}`;
 }
 
-/** The assignment that an exported event stands for. People may have written under the link. */
-export function exportedAssignmentId(notes: string): string | undefined {
-  return [...notes.matchAll(/Open in Lullakin: \S+\/assignments\/([\da-f-]{36})/g)].at(-1)?.[1];
+/** The assignment that an exported event's notes link to, and whatever someone has written under the link. */
+export function readEntryNotes(notes: string): { id: string; addition: string } | null {
+  // The last link counts, since an assignment's note may quote another.
+  const [, id, addition = ""] = /^[^]*Open in Lullakin: \S+\/assignments\/([\da-f-]{36})([^]*)$/.exec(notes) ?? [];
+  return id ? { id, addition } : null;
 }

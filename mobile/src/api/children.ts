@@ -12,3 +12,7 @@ export async function postChild(groupId: string, data: NewChild): Promise<Child>
 export async function patchChild(id: string, data: ChildChanges): Promise<Child> {
   return (await request<{ child: Child }>("patch", `/children/${id}`, { data })).child;
 }
+
+export async function deleteChild(id: string): Promise<void> {
+  await request("delete", `/children/${id}`);
+}

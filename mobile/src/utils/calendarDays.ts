@@ -1,6 +1,7 @@
 import type { Instant, PlainDate } from "@lullakin/contract";
 import { getCalendars, getLocales } from "expo-localization";
 import { Info } from "luxon";
+import { z } from "zod";
 import { dayOf, dayStart } from "./plainDate";
 
 export type CalendarPeriod = "month" | "week";
@@ -50,4 +51,10 @@ export function fileByDay<Sitting extends { startAt: Instant; endAt: Instant }>(
     }
   }
   return days;
+}
+
+/** A day from an address, if it is a real one whose month the server can list. */
+export function readDay(text: unknown): PlainDate | undefined {
+  const day = z.iso.date().safeParse(text).data;
+  return day && day >= "2001" && day < "2199" ? day : undefined;
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, exportedAssignmentId, type CalendarEntry } from "@lullakin/contract";
+import { DAY_MS, readEntryNotes, type CalendarEntry } from "@lullakin/contract";
 import {
   CalendarAccessLevel,
   EntityTypes,
@@ -42,7 +42,7 @@ async function exportedEvents(
   const found = new Map<string, ExpoCalendarEvent>();
   for (const calendar of calendars) {
     for (const event of await calendar.listEvents(from, to)) {
-      const id = exportedAssignmentId(event.notes ?? "");
+      const id = readEntryNotes(event.notes ?? "")?.id;
       if (id) found.set(id, event);
     }
   }
@@ -63,7 +63,8 @@ export async function writeToDeviceCalendar(entries: CalendarEntry[]): Promise<"
     const details = { title, notes, location, startDate: new Date(startAt), endDate: new Date(endAt) };
     const event = events.get(id);
     if (status === "cancelled" || details.endDate > horizon) await event?.delete();
-    else await (event ? event.update(details) : target.createEvent(details));
+    else if (event) await event.update({ ...details, notes: notes + (readEntryNotes(event.notes)?.addition ?? "") });
+    else await target.createEvent(details);
   }
   return "written";
 }

@@ -1,4 +1,11 @@
-import { HOUR_MS, birthDateFault, type Child, type ChildChanges, type NewChild } from "@lullakin/contract";
+import {
+  HOUR_MS,
+  MAX_CHILDREN_PER_GROUP,
+  birthDateFault,
+  type Child,
+  type ChildChanges,
+  type NewChild,
+} from "@lullakin/contract";
 import { and, eq, isNull, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { onlyRow, prepared } from "../../database/statements";
@@ -6,6 +13,7 @@ import { transact } from "../../database/transaction";
 import { children, type ChildRow } from "../../models/children";
 import { Refusal, invalidField } from "../../utils/refusal";
 import { lockGroup, lockRecord, readGroup } from "../access";
+import { dropChildFromUpcoming } from "../assignments/dropChild";
 import { signalGroup } from "../broadcast";
 import type { Caller } from "../signIn/sessions";
 
@@ -35,7 +43,7 @@ export async function listChildren({ db }: Context, caller: Caller, groupId: str
 
 export function addChild(context: Context, userId: string, groupId: string, input: NewChild): Promise<Child> {
   return transact(context, async (tx) => {
-    const access = await lockGroup(tx, userId, groupId, { guardiansOnly: true });
+    const access = await lockGroup(tx, userId, groupId, { guardiansOnly: true, exclusive: true });
     checkBirthDate(input, tx.now);
     const row = onlyRow(
       await tx.db
@@ -44,6 +52,9 @@ export function addChild(context: Context, userId: string, groupId: string, inpu
         .onConflictDoUpdate({ target: [children.groupId, children.clientId], set: input })
         .returning(),
     );
+    // Counted after the insert, so that a retry at the limit still succeeds.
+    const listed = await selectChildren(tx.db).execute({ groupId });
+    if (listed.length > MAX_CHILDREN_PER_GROUP) throw new Refusal("TOO_MANY_CHILDREN");
     signalGroup(tx, access, ["children"]);
     return presentChild(row);
   });
@@ -60,5 +71,16 @@ export function editChild(context: Context, userId: string, id: string, changes:
     );
     signalGroup(tx, access, ["children", "assignments"]);
     return presentChild(row);
+  });
+}
+
+/** Keeps only what past assignments show. Removing twice is no fault, so a retry succeeds. */
+export function removeChild(context: Context, userId: string, id: string): Promise<void> {
+  return transact(context, async (tx) => {
+    const { record, access } = await lockRecord(tx, userId, children, id, { guardiansOnly: true, exclusive: true });
+    if (record.removedAt) return;
+    await tx.db.update(children).set({ removedAt: tx.now, notes: null, clientId: null }).where(eq(children.id, id));
+    await dropChildFromUpcoming(tx, access, id);
+    signalGroup(tx, access, ["children"]);
   });
 }

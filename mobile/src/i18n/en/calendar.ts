@@ -1,3 +1,38 @@
 export const calendar = {
   picker: { date: "{{label}}, date", time: "{{label}}, time", choose: "Choose a date", clear: "Clear: {{label}}" },
+  title: "Calendar",
+  today: "Today",
+  goToToday: "Go to today",
+  post: "Post",
+  postSpoken: "Post an assignment",
+  month: { name: "Month", previous: "Previous month", next: "Next month" },
+  week: { name: "Week", previous: "Previous week", next: "Next week" },
+  weekRange: "{{first}} – {{last}}",
+  restOfWeek: "Other days of this week",
+  todayNamed: "Today, {{day}}",
+  daySummary: "{{day}}. {{summary}}",
+  statusCount: "{{status}}: {{n, number}}",
+  nothing: "No assignments",
+  nothingHint: "Days with assignments have a mark under their number.",
+  guardiansOnly: { title: "The calendar is for guardians", text: "Your own sittings are under Mine, in Assignments." },
+  export: {
+    title: "Your own calendar",
+    phone: {
+      button: "Export to my calendar",
+      hint: "Copy the last {{days, number}} days and the next two years to this phone’s calendar. Export again to bring them up to date.",
+    },
+    file: {
+      button: "Export calendar file",
+      hint: "Get the last {{days, number}} days and everything upcoming as a file for your calendar app. Export again to bring them up to date.",
+    },
+    written: "Your calendar is up to date",
+    downloaded: "Open the downloaded file to add it to your calendar",
+    denied: "To export assignments, allow Lullakin full access to your calendar.",
+    openSettings: "Open Settings",
+    empty: { title: "Nothing to export yet", message: "Post an assignment, then export again." },
+    hidden: {
+      title: "The Lullakin calendar is turned off",
+      message: "Turn it on in your calendar app’s list of calendars, then export again.",
+    },
+  },
 } as const;

@@ -32,4 +32,18 @@ export const children = {
     goneTitle: "This child is no longer here",
     gone: "A guardian may have removed them, or they belong to another group.",
   },
+  remove: {
+    button: "Remove child",
+    title: "Remove {{name}}?",
+    cancelled_one:
+      "{{count, number}} upcoming assignment is only for {{name}} and will be cancelled. If someone took it, we’ll tell them.",
+    cancelled_other:
+      "{{count, number}} upcoming assignments are only for {{name}} and will be cancelled. We’ll tell anyone who took one.",
+    shared_one: "{{count, number}} upcoming assignment with other children will go ahead without {{name}}.",
+    shared_other: "{{count, number}} upcoming assignments with other children will go ahead without {{name}}.",
+    history: "Past assignments and their care logs stay readable. This can’t be undone.",
+    confirm: "Remove",
+    keep: "Keep",
+    done: "Removed {{name}}",
+  },
 } as const;

@@ -43,7 +43,7 @@ export function ChildForm({ title, initial, saving, onSave, extra }: Props): Rea
 
   function leave(): void {
     markSaved();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   function onSuccess(): void {

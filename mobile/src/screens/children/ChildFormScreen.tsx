@@ -8,6 +8,7 @@ import { useAddChild, useChildren, useEditChild } from "../../hooks/useChildren"
 import { useActiveGroup } from "../../hooks/useGroups";
 import type { ScreenProps } from "../../navigation/routes";
 import { ChildForm } from "./ChildForm";
+import { RemoveChildButton } from "./RemoveChildButton";
 
 function AddChild({ groupId }: { groupId: string }): ReactNode {
   const { t } = useTranslation("children");
@@ -32,6 +33,7 @@ function EditChild({ child }: { child: Child }): ReactNode {
       saving={edit}
       // Sending every field would undo an allergy that another guardian added meanwhile.
       onSave={({ changes, onSuccess }) => edit.mutate(changes, { onSuccess })}
+      extra={(leave) => <RemoveChildButton child={child} onRemoved={leave} />}
     />
   );
 }

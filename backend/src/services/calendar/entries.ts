@@ -1,0 +1,62 @@
+import {
+  DAY_MS,
+  EXPORTED_PAST_DAYS,
+  MAX_EXPORTED_ENTRIES,
+  entryLinkLine,
+  statusAt,
+  type AssignmentStatus,
+  type CalendarEntry,
+} from "@lullakin/contract";
+import { and, eq, gte } from "drizzle-orm";
+import type { Context } from "../../context";
+import { assignments } from "../../models/assignments";
+import { children } from "../../models/children";
+import { users } from "../../models/users";
+import { Refusal } from "../../utils/refusal";
+import { readGroup } from "../access";
+import { presentPerson } from "../account/profile";
+import type { Caller } from "../signIn/sessions";
+
+// The title says the status too, since many calendar apps ignore an event's own.
+const WORDING: Record<AssignmentStatus, { lead: string; status: CalendarEntry["status"] }> = {
+  open: { lead: "Sitter needed", status: "tentative" },
+  taken: { lead: "Babysitting", status: "confirmed" },
+  done: { lead: "Babysitting", status: "confirmed" },
+  cancelled: { lead: "Cancelled", status: "cancelled" },
+  expired: { lead: "No sitter found", status: "cancelled" },
+};
+
+export async function listCalendarEntries(
+  { db, clock, settings }: Context,
+  caller: Caller,
+  groupId: string,
+): Promise<CalendarEntry[]> {
+  readGroup(caller, groupId, { guardiansOnly: true });
+  const now = clock.now().getTime();
+  const rows = await db
+    .select({
+      assignment: assignments,
+      taker: { id: users.id, displayName: users.displayName, photoId: users.photoId },
+    })
+    .from(assignments)
+    .leftJoin(users, eq(users.id, assignments.takenBy))
+    .where(and(eq(assignments.groupId, groupId), gte(assignments.startAt, new Date(now - EXPORTED_PAST_DAYS * DAY_MS))))
+    .orderBy(assignments.startAt, assignments.id)
+    .limit(MAX_EXPORTED_ENTRIES + 1);
+  if (rows.length > MAX_EXPORTED_ENTRIES) throw new Refusal("EXPORT_TOO_LARGE");
+  const named = await db
+    .select({ id: children.id, name: children.name })
+    .from(children)
+    .where(eq(children.groupId, groupId));
+  const childNames = new Map(named.map(({ id, name }) => [id, name]));
+
+  return rows.map(({ assignment, taker }) => {
+    const { id, childIds, note, location, startAt, endAt } = assignment;
+    const times = { startAt: startAt.toISOString(), endAt: endAt.toISOString() };
+    const { lead, status } = WORDING[statusAt({ ...assignment, ...times }, now)];
+    const names = childIds.map((childId) => childNames.get(childId)).join(", ");
+    const sitter = taker ? ` with ${presentPerson(taker).displayName}` : "";
+    const notes = [note, entryLinkLine(settings.publicUrl, id)].filter(Boolean).join("\n\n");
+    return { id, title: `${lead}: ${names}${sitter}`, notes, location, ...times, status };
+  });
+}
