@@ -23,7 +23,6 @@ export const notifications = pgTable(
     readAt: instantColumn(),
     /** Null when no mail is owed. */
     mailDueAt: instantColumn(),
-    mailedAt: instantColumn(),
     createdAt: instantColumn().notNull(),
   },
   (table) => [

@@ -1,10 +1,10 @@
 import { z } from "zod";
 import { NOTIFICATION_CATEGORIES, type NotificationCategory } from "./kinds";
 
-/** Only the choices that a person has made; a PATCH merges into them. */
+/** Only the choices that a person has made; a PATCH merges into them, and null takes one back. */
 export const notificationTogglesSchema = z.partialRecord(
   z.enum(NOTIFICATION_CATEGORIES),
-  z.boolean("A notification toggle must be true or false"),
+  z.boolean("A notification toggle must be true or false").nullable(),
 );
 export type NotificationToggles = z.output<typeof notificationTogglesSchema>;
 

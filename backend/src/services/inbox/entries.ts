@@ -7,6 +7,7 @@ import { assignments } from "../../models/assignments";
 import { groups } from "../../models/groups";
 import { memberships } from "../../models/memberships";
 import { notifications } from "../../models/notifications";
+import { posts } from "../../models/posts";
 import { users, type UserRow } from "../../models/users";
 import { cutPage, PAGE_FETCH, type Position } from "../../utils/paging";
 import { presentPerson } from "../account/profile";
@@ -35,6 +36,7 @@ const ownerMaySee = or(
 const gone = sql<boolean>`case ${kind}
   when 'joinRequested' then (select ${memberships.status} from ${memberships} where ${memberships.id} = ${refId})
     is distinct from 'pending'
+  when 'commentAdded' then (select ${posts.id} from ${posts} where ${posts.id} = ${refId}) is null
   else false end`;
 
 function entriesWhere(...conditions: SQL[]): (db: Database) => EntryStatement {

@@ -28,7 +28,7 @@ const given = sql.placeholder;
 const upsertEntries = sql`
   insert into notifications as earlier (user_id, group_id, kind, ref_id, actor_id, created_at, mail_due_at)
   select id, ${given("groupId")}, ${given("kind")}, ${given("refId")}, ${given("actorId")}, ${given("now")},
-    case when coalesce((notification_toggles -> ${given("category")}::text)::boolean, ${given("mailedByDefault")})
+    case when coalesce((notification_toggles ->> ${given("category")}::text)::boolean, ${given("mailedByDefault")})
       then ${given("mailDueAt")}::timestamptz end
   from users where id = any(${given("userIds")}) and deleted_at is null order by id
   on conflict (ref_id, kind, user_id, ${repeatActor}) where ${takesRepeats} do update

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, NOTIFICATION_KINDS, wantsMail, type InboxEntry } from "@lullakin/contract";
+import { MINUTE_MS, NOTIFICATION_KINDS, wantsMail, type InboxEntry } from "@lullakin/contract";
 import { and, eq, gt, isNull, lte } from "drizzle-orm";
 import type { Context } from "../../context";
 import { entryLetter } from "../../mail/entryLetter";
@@ -12,10 +12,8 @@ import { findEntry } from "./entries";
 /** Longer than a send can take, and shorter than the queue waits to rerun the job of a server that died. */
 const CLAIM_MS = 10 * MINUTE_MS;
 
-async function isStillNews({ db, clock }: Context, entry: InboxEntry, mailedAt: Date | null): Promise<boolean> {
+async function isStillNews({ db, clock }: Context, entry: InboxEntry): Promise<boolean> {
   if (entry.gone) return false;
-  // Withdrawing and asking again must not fill a guardian's mailbox.
-  if (entry.kind === "joinRequested") return !mailedAt || clock.now().getTime() - mailedAt.getTime() >= DAY_MS;
   if (entry.kind !== "assignmentReminder") return true;
   const stillTheirs = and(
     eq(assignments.id, entry.refId),
@@ -29,17 +27,17 @@ async function isStillNews({ db, clock }: Context, entry: InboxEntry, mailedAt: 
 /** Judged when the mail is about to leave, since anything may have changed while it waited. */
 async function mailOwedFor(context: Context, id: string): Promise<Mail | null> {
   const [found] = await context.db
-    .select({ owner: users, timeZone: groups.timeZone, mailedAt: notifications.mailedAt })
+    .select({ owner: users, timeZone: groups.timeZone })
     .from(notifications)
     .innerJoin(users, and(eq(users.id, notifications.userId), isNull(users.deletedAt)))
     .innerJoin(groups, eq(groups.id, notifications.groupId))
     .where(eq(notifications.id, id));
   const to = found?.owner.authSubject;
   if (!to) return null;
-  const { owner, timeZone, mailedAt } = found;
+  const { owner, timeZone } = found;
   const entry = await findEntry(context, owner.id, id);
   if (!entry || !wantsMail(owner.notificationToggles, NOTIFICATION_KINDS[entry.kind])) return null;
-  if (!(await isStillNews(context, entry, mailedAt))) return null;
+  if (!(await isStillNews(context, entry))) return null;
   return entryLetter(entry, { to, timeZone, publicUrl: context.settings.publicUrl });
 }
 
@@ -55,18 +53,14 @@ async function mailEntry(context: Context, id: string): Promise<void> {
   if (!claim.rowCount) return;
 
   const stillClaimed = and(eq(notifications.id, id), eq(notifications.mailDueAt, claimedUntil));
-  let mail: Mail | null;
   try {
-    mail = await mailOwedFor(context, id);
+    const mail = await mailOwedFor(context, id);
     if (mail) await mailer.send(mail);
   } catch (fault) {
     await db.update(notifications).set({ mailDueAt: now }).where(stillClaimed);
     throw fault;
   }
-  await db
-    .update(notifications)
-    .set({ mailDueAt: null, mailedAt: mail ? now : undefined })
-    .where(stillClaimed);
+  await db.update(notifications).set({ mailDueAt: null }).where(stillClaimed);
 }
 
 /** Mails those of the entries that are still unread. A failure is thrown last, so that it holds up nobody else. */
