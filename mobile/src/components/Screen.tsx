@@ -7,6 +7,7 @@ import { corner, space } from "../theme/scales";
 import { useLook } from "../theme/useLook";
 import { Button } from "./Button";
 import { ConnectionBanner } from "./ConnectionBanner";
+import { ThemeWash } from "./ThemeWash";
 import type { PressHandler } from "./Touchable";
 
 /** Room under a list, so that its end can scroll clear of the floating button. */
@@ -32,6 +33,7 @@ export function Screen({ header, footer, add, scroll = true, children }: Props):
   return (
     // Android draws edge to edge and no longer resizes the window, so it needs the padding as iOS does.
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.page }]}>
+      <ThemeWash />
       <View style={[styles.fill, { paddingTop: top, paddingBottom: aboveTabBar ? 0 : bottom }]}>
         <View style={styles.bar}>
           {header}

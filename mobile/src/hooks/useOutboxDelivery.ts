@@ -3,6 +3,7 @@ import { AppState } from "react-native";
 import { watchOtherTabs } from "../offline/outbox/otherTabs";
 import { shelfPrefix } from "../offline/outbox/shelf";
 import { useConnection } from "../stores/connection";
+import { useBelongingWatch } from "./useBelongingWatch";
 import { useAccount } from "./useMe";
 import { useOutbox } from "./useOutbox";
 
@@ -10,6 +11,7 @@ import { useOutbox } from "./useOutbox";
 export function useOutboxDelivery(): void {
   const { socket, user } = useAccount();
   const outbox = useOutbox();
+  useBelongingWatch();
 
   useEffect(() => {
     const flush = (): void => outbox.flush();

@@ -20,6 +20,7 @@ export function cachedMessages(client: QueryClient, groupId: string, threadId: s
 /** Adds a live message to its thread. If one before it is missing, the thread is read again instead. */
 export async function receiveMessage(client: QueryClient, message: Message): Promise<void> {
   const queryKey = messagesKey(message.groupId, message.threadId);
+  if (!client.getQueryState(queryKey)) return;
   // A read that is under way may be from before this message, and would overwrite it.
   const isIdle = (): boolean => client.isFetching({ queryKey }) === 0;
   while (!isIdle()) await untilCache(client, isIdle);

@@ -1,1 +1,21 @@
-export const chat = {} as const;
+export const chat = {
+  everyone: "Everyone",
+  title: "Chat",
+  you: "You",
+  preview: "{{author}}: {{body}}",
+  noMessages: "No messages yet",
+  assignmentHint: "Each assignment has a chat of its own. Start one from the assignment, and it will show up here.",
+  openAssignment: "Open assignment",
+  emptyGroup: "Say hello, or ask who’s free. Everyone in the group can read this chat.",
+  emptyAssignment: "Sort out keys, food and bedtime here. Everyone in the group can read this chat.",
+  notSavedTitle: "This chat isn’t on this device yet",
+  notSaved: "Its messages will load when you’re back online. You can write in the meantime.",
+  earlierNeedConnection: "Earlier messages need a connection.",
+  reload: "Reload",
+  showEarlier: "Show earlier messages",
+  toLatest: "Latest",
+  toLatestSpoken: "Go to the latest message",
+  messages: "Messages",
+  compose: "Message",
+  send: "Send",
+} as const;

@@ -1,0 +1,47 @@
+import { PAGE_SIZE, type Message, type MessagePage } from "@lullakin/contract";
+import { and, desc, eq, lt, sql } from "drizzle-orm";
+import type { Context } from "../../context";
+import { prepared } from "../../database/statements";
+import { messages, type MessageRow } from "../../models/messages";
+import { users, type UserRow } from "../../models/users";
+import { presentPerson } from "../account/profile";
+import type { Caller } from "../signIn/sessions";
+import { findThread } from "./subjects";
+
+const PAST_ANY_SEQ = 2 ** 31 - 1;
+
+export const authorColumns = { id: users.id, displayName: users.displayName, photoId: users.photoId };
+
+export function presentMessage(
+  groupId: string,
+  row: MessageRow,
+  author: Pick<UserRow, keyof typeof authorColumns>,
+): Message {
+  return { ...row, groupId, author: presentPerson(author), sentAt: row.sentAt.toISOString() };
+}
+
+const selectPage = prepared((db) =>
+  db
+    .select({ message: messages, author: authorColumns })
+    .from(messages)
+    .innerJoin(users, eq(users.id, messages.authorId))
+    .where(and(eq(messages.threadId, sql.placeholder("threadId")), lt(messages.seq, sql.placeholder("beforeSeq"))))
+    .orderBy(desc(messages.seq))
+    .limit(PAGE_SIZE),
+);
+
+export async function listMessages(
+  context: Context,
+  caller: Caller,
+  threadId: string,
+  beforeSeq: number = PAST_ANY_SEQ,
+): Promise<MessagePage> {
+  const thread = await findThread(context, caller, threadId);
+  const rows = await selectPage(context.db).execute({ threadId, beforeSeq });
+  const oldestSeq = rows.at(-1)?.message.seq ?? 1;
+  return {
+    thread,
+    messages: rows.map(({ message, author }) => presentMessage(thread.groupId, message, author)),
+    nextCursor: oldestSeq > 1 ? String(oldestSeq) : null,
+  };
+}

@@ -1,0 +1,2 @@
+/** An installed app already has all its files on the phone. */
+export function keepAppShell(): void {}
