@@ -35,6 +35,7 @@ export const care = {
     diaperKind: "The diaper was",
     time: "Time",
     note: "Note (optional)",
+    saved: "Added to the care log",
     closed: "You can’t add to this log.",
   },
   remove: {

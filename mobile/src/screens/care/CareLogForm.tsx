@@ -2,10 +2,8 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import {
   CARE_TYPES,
   DIAPER_KINDS,
-  REFUSALS,
   careFormSchema,
   careTimeFault,
-  obstacleTo,
   type Assignment,
   type CareType,
 } from "@lullakin/contract";
@@ -22,9 +20,10 @@ import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { useLogCare } from "../../hooks/useCareLog";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
-import { useActiveGroup } from "../../hooks/useGroups";
 import { useNow } from "../../hooks/useNow";
 import { useAppNavigation } from "../../navigation/routes";
+import { toast } from "../../stores/prompts";
+import { useObstacle } from "../assignments/useObstacle";
 import { WhoField } from "./WhoField";
 
 interface OneOfProps<Value> extends FieldFrameProps {
@@ -56,7 +55,7 @@ export function CareLogForm({ assignment, start }: Props): ReactNode {
   const navigation = useAppNavigation();
   const now = useNow();
   const logCare = useLogCare(assignment);
-  const obstacle = obstacleTo("addLog", assignment, useActiveGroup().membership, now);
+  const obstacle = useObstacle("addLog", assignment);
   const [defaultValues] = useState(() => ({ ...start, diaperKind: null, at: new Date(now), note: "" }));
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(careFormSchema),
@@ -78,6 +77,7 @@ export function CareLogForm({ assignment, start }: Props): ReactNode {
       diaperKind: entry.type === "diaper" ? diaperKind : null,
     });
     markSaved();
+    toast(t("form.saved"));
     navigation.goBack();
   });
 
@@ -94,7 +94,7 @@ export function CareLogForm({ assignment, start }: Props): ReactNode {
         />
       }
     >
-      {obstacle && <Notice tone="warning" lead={t("form.closed")} text={REFUSALS[obstacle][1]} />}
+      {obstacle && <Notice tone="warning" lead={t("form.closed")} text={obstacle} />}
       <WhoField assignment={assignment} value={who.value} onChange={who.onChange} error={errors.childIds?.message} />
       <OneOf
         label={t("form.type")}

@@ -1,11 +1,4 @@
-import {
-  CARE_TYPES,
-  obstacleTo,
-  placeInCareWindow,
-  statusAt,
-  type Assignment,
-  type CareType,
-} from "@lullakin/contract";
+import { CARE_TYPES, placeInCareWindow, statusAt, type Assignment, type CareType } from "@lullakin/contract";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { wasUnreachable } from "../../api/failure";
@@ -15,10 +8,10 @@ import { Spinner } from "../../components/Placeholders";
 import { Section } from "../../components/Section";
 import { Words } from "../../components/Words";
 import { useCareLog } from "../../hooks/useCareLog";
-import { useActiveGroup } from "../../hooks/useGroups";
 import { useNow } from "../../hooks/useNow";
 import type { Read } from "../../hooks/useRead";
 import { useAppNavigation } from "../../navigation/routes";
+import { useObstacle } from "../assignments/useObstacle";
 import { CARE_ICONS } from "./careIcons";
 import { CareTimeline } from "./CareTimeline";
 import { QuickLogSheet } from "./QuickLogSheet";
@@ -42,7 +35,7 @@ export function CareLogSection({ assignment }: { assignment: Assignment }): Reac
   const now = useNow();
   const { read, entries } = useCareLog(assignment);
   const [quickType, setQuickType] = useState<CareType | null>(null);
-  const canLog = obstacleTo("addLog", assignment, useActiveGroup().membership, now) === null;
+  const canLog = useObstacle("addLog", assignment) === null;
   const link = { label: t("addEntry"), onPress: () => navigation.navigate("CareLog", { id: assignment.id }) };
 
   return (
