@@ -1,30 +1,9 @@
 import sharp from "sharp";
 import { expect, test } from "./support/fixtures";
+import { choosePhoto, drawing, picture, queuedPhotoCount } from "./support/photos";
 import { button, field, goOffline, inspect, press, shown } from "./support/screen";
 
-function drawing(width, height, sky = "#BFDDF5") {
-  return sharp(
-    Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
-      <rect width="100%" height="100%" fill="${sky}"/><circle cx="70%" cy="35%" r="12%" fill="#F7C04A"/>
-      <ellipse cx="40%" cy="100%" rx="80%" ry="40%" fill="#4C9A63"/></svg>`),
-  );
-}
-
-async function choosePhoto(page, label, buffer, mimeType = "image/jpeg") {
-  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), press(page, label)]);
-  await chooser.setFiles({ name: "picture", mimeType, buffer: await buffer });
-}
-
-const picture = (page, name) => page.locator(`img[alt="${name}"]`).filter({ visible: true });
 const postsIn = async (group, person) => (await person.api("GET", `/groups/${group.id}/posts`)).posts;
-
-function queuedPhotoCount(page) {
-  return page.evaluate(async () => {
-    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await done(indexedDB.open("keyval-store"));
-    return done(database.transaction("keyval").objectStore("keyval").count());
-  });
-}
 
 test("a post with a photo is shared, liked, commented on and deleted, live", async ({ phone, stack }) => {
   const { nora, mia } = await stack.family();
@@ -58,7 +37,7 @@ test("a post with a photo is shared, liked, commented on and deleted, live", asy
   await press(guardian, "Send comment");
   await expect(field(guardian, "Write a comment")).toHaveValue("");
 
-  await author.goto("/oss");
+  await author.getByRole("tab", { name: "Oss" }).click();
   await expect(button(author, "Like, 1 like")).toBeVisible();
   await inspect(author, "oss-feed");
   await press(author, "1 comment");
@@ -114,7 +93,7 @@ test("likes and comments say when they need a connection, and a retried comment 
   stack,
 }) => {
   const { group, mia, theo } = await stack.family();
-  await theo.api("PATCH", "/me", { displayName: "Theodor Maximilian Featherstonehaugh-Berg".slice(0, 40) });
+  await theo.api("PATCH", "/me", { displayName: "Theodor Maximilian Featherstonehaugh-Lie" });
   const { post } = await theo.api("POST", `/groups/${group.id}/posts`, {
     body: "W".repeat(60).padEnd(1000, " long day"),
   });
@@ -190,4 +169,27 @@ test("a profile photo is added in onboarding and removed in the profile", async 
   await press(page.getByRole("dialog"), "Remove photo");
   await expect(button(page, "Add a photo (optional)")).toBeVisible();
   expect(await stored()).toEqual([]);
+});
+
+test("a long feed keeps its place and loads no more pages while a post covers it", async ({ phone, stack }) => {
+  const { group, mia } = await stack.family();
+  await stack.query(
+    `insert into posts (group_id, author_id, body, created_at)
+     select $1, $2, 'Day ' || day, now() - day * interval '1 day' from generate_series(1, 200) day`,
+    [group.id, mia.id],
+  );
+  const page = await phone(mia, "/oss");
+  const laterPages = [];
+  page.on("request", (sent) => sent.url().includes("cursor=") && laterPages.push(sent.url()));
+  for (let day = 1; day <= 12; day++) await button(page, new RegExp(`Day ${day}$`)).scrollIntoViewIfNeeded();
+  await press(page, /Day 12$/);
+  await expect(shown(page, "No comments yet")).toBeVisible();
+  await press(page, "Back");
+  await expect(button(page, /Day 12$/)).toBeInViewport();
+
+  await press(page, "New post");
+  await field(page, "What would you like to share?").fill("Just in");
+  await press(page, "Share post");
+  await expect(button(page, /Just in$/)).toBeInViewport();
+  expect(laterPages).toEqual([]);
 });

@@ -11,7 +11,7 @@ export function Byline({ author, when }: { author: Person; when: string }): Reac
   return (
     <Row>
       <Avatar person={author} size={BYLINE_AVATAR} />
-      <Row grow wrap style={styles.apart}>
+      <Row grow wrap gap="xs" style={styles.apart}>
         <Words size="strong">{author.displayName}</Words>
         <Words size="caption" color="soft">
           {when}
@@ -22,5 +22,5 @@ export function Byline({ author, when }: { author: Person; when: string }): Reac
 }
 
 const styles = StyleSheet.create({
-  apart: { justifyContent: "space-between", rowGap: 0 },
+  apart: { justifyContent: "space-between" },
 });
