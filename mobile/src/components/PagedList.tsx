@@ -6,6 +6,7 @@ import type { PagedRead } from "../hooks/useRead";
 import { space } from "../theme/scales";
 import { Button } from "./Button";
 import { Loaded } from "./Placeholders";
+import { RestWhenCovered } from "./RestWhenCovered";
 import { FLOATING_CLEARANCE } from "./Screen";
 
 interface Props<Item> {
@@ -23,24 +24,26 @@ export function PagedList<Item extends { id: string }>({ read, draw, header, emp
     if (read.hasNextPage && !read.isFetching) void read.fetchNextPage();
   }
   return (
-    <FlashList
-      data={read.data}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <View style={styles.spaced}>{draw(item)}</View>}
-      ListHeaderComponent={header ? <View style={styles.spaced}>{header}</View> : null}
-      ListEmptyComponent={<Loaded read={read}>{() => empty}</Loaded>}
-      ListFooterComponent={
-        read.hasNextPage ? (
-          <Button kind="quiet" label={t("showMore")} busy={read.isFetching} onPress={showMore} />
-        ) : null
-      }
-      onEndReached={showMore}
-      onEndReachedThreshold={1}
-      // Left on, it hides an item that arrives at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <RestWhenCovered>
+      <FlashList
+        data={read.data}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <View style={styles.spaced}>{draw(item)}</View>}
+        ListHeaderComponent={header ? <View style={styles.spaced}>{header}</View> : null}
+        ListEmptyComponent={<Loaded read={read}>{() => empty}</Loaded>}
+        ListFooterComponent={
+          read.hasNextPage ? (
+            <Button kind="quiet" label={t("showMore")} busy={read.isFetching} onPress={showMore} />
+          ) : null
+        }
+        onEndReached={showMore}
+        onEndReachedThreshold={1}
+        // Left on, it hides an item that arrives at the top.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </RestWhenCovered>
   );
 }
 

@@ -4,7 +4,6 @@ import { AdSlot } from "../../billing/AdSlot";
 import { TabHeader } from "../../components/Headers";
 import { PagedList } from "../../components/PagedList";
 import { Explainer } from "../../components/Placeholders";
-import { RestWhenCovered } from "../../components/RestWhenCovered";
 import { Screen } from "../../components/Screen";
 import { useActiveGroup } from "../../hooks/useGroups";
 import { useOutboxItems } from "../../hooks/useOutbox";
@@ -30,27 +29,25 @@ export function FeedScreen(): ReactNode {
       header={<TabHeader title={t("feed.title")} eyebrow={group.name} />}
       add={{ label: t("newPost.title"), onPress: () => navigation.navigate("NewPost") }}
     >
-      <RestWhenCovered>
-        <PagedList
-          key={lastWrittenAt}
-          read={feed}
-          header={unsent.length > 0 && unsent.map((item) => <UnsentPostCard key={item.clientId} item={item} />)}
-          draw={(post) => (
-            <>
-              <PostCard post={post} shape="feed" />
-              {post.id === feed.data?.[0]?.id && <AdSlot />}
-            </>
-          )}
-          empty={
-            <>
-              {unsent.length === 0 && (
-                <Explainer icon="heart-outline" title={t("feed.emptyTitle")} text={t("feed.empty")} />
-              )}
-              <AdSlot />
-            </>
-          }
-        />
-      </RestWhenCovered>
+      <PagedList
+        key={lastWrittenAt}
+        read={feed}
+        header={unsent.length > 0 && unsent.map((item) => <UnsentPostCard key={item.clientId} item={item} />)}
+        draw={(post) => (
+          <>
+            <PostCard post={post} shape="feed" />
+            {post.id === feed.data?.[0]?.id && <AdSlot />}
+          </>
+        )}
+        empty={
+          <>
+            {unsent.length === 0 && (
+              <Explainer icon="heart-outline" title={t("feed.emptyTitle")} text={t("feed.empty")} />
+            )}
+            <AdSlot />
+          </>
+        }
+      />
     </Screen>
   );
 }
