@@ -114,6 +114,22 @@ test("a withdrawn request leaves the guardian's screen, and an approval overtake
   await expect(dialog(newcomer)).toHaveCount(0);
 });
 
+test("a guardian who is still deciding is told that another answer came first", async ({ phone, stack }) => {
+  const { nora, applicant } = await familyWithApproval(stack);
+  const [sam, ruth] = [await applicant("Sam", { role: "guardian" }), await applicant("Ruth")];
+  const page = await phone(nora);
+  await press(page, "2 people are asking to join. Review");
+  await press(page, "Approve Sam");
+  await press(dialog(page), "Approve");
+  await memberRow(page, "Sam", "Guardian").waitFor();
+
+  await press(page, "Decline Ruth");
+  await sam.api("POST", `/memberships/${ruth.membership.id}/approve`);
+  await expect(shown(page, "Approved by Sam")).toBeVisible();
+  await press(dialog(page), "Decline");
+  await expect(dialog(page)).toContainText("A guardian has already approved this request.");
+});
+
 test("a removal is told and clears the group from the phone, also from one that was closed", async ({
   phone,
   stack,
@@ -149,6 +165,8 @@ test("a removal is told and clears the group from the phone, also from one that 
     await expect(button(page, "Join with code")).toBeVisible();
     await expect.poll(() => person.api("GET", "/me/removals")).toEqual({ removals: [] });
   }
+  await expect(shown(guardian, "It’s just you so far")).toBeVisible();
+  await inspect(guardian, "members-alone");
 });
 
 test("acceptance 12: the last guardian cannot leave, is told why, and can once there is another", async ({

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { QueryClient, QueryObserver } from "@tanstack/react-query";
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { forgetOtherGroups } from "../src/offline/forgetGroups";
 import { keepSession } from "../src/stores/session";
@@ -32,7 +32,7 @@ describe("answering a request", () => {
     expect(screen.getByText("Make Ruth a guardian?")).toBeVisible();
     expect(approvals()).toEqual([]);
 
-    await press("Approve");
+    await act(async () => fireEvent.press(screen.getByLabelText("Approve")));
     expect(await screen.findByText("A guardian has already declined this.", {}, { timeout: 15_000 })).toBeVisible();
     expect(approvals()).toMatchObject([{ body: { role: "guardian" } }]);
     await press("OK");

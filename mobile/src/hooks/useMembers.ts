@@ -35,7 +35,7 @@ export function useUnblock(): Action<string, Membership> {
 }
 
 export function useChangeRole(): Action<About<RoleChange>, Membership> {
-  return useAction(patchMembership, ["members", "groups", "group"]);
+  return useAction(patchMembership, ["members", "groups", "group", "assignments"]);
 }
 
 export function useRemoveMember(): Action<string, Membership> {

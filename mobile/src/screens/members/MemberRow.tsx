@@ -13,6 +13,8 @@ import { shortDateLabel } from "../../utils/time";
 import { lastGuardianAdvice } from "./lastGuardian";
 import { ROLE_TONES, RoleBadge } from "./RoleBadge";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 interface Props {
   member: Member;
   /** The group's active members. */
@@ -58,7 +60,7 @@ export function MemberRow({ member, among }: Props): ReactNode {
   const title = isMe ? t("you", { name }) : name;
   const joined = t(`joined.${member.joinedBy ?? "code"}`, {
     name: member.approvedBy?.displayName ?? "",
-    date: shortDateLabel(member.joinedAt ?? member.requestedAt),
+    date: shortDateLabel(member.joinedAt ?? member.requestedAt).replaceAll(" ", NO_BREAK_SPACE),
   });
   return (
     <>

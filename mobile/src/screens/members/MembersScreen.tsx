@@ -14,8 +14,8 @@ import { useMembers } from "../../hooks/useMembers";
 import { useAppNavigation } from "../../navigation/routes";
 import { ApprovalSwitch } from "../joining/ApprovalSwitch";
 import { BlockedRow } from "./BlockedRow";
+import { JoinRequests } from "./JoinRequests";
 import { MemberRow } from "./MemberRow";
-import { RequestCard } from "./RequestCard";
 
 const SHOWN_HERE: NotificationKind[] = ["joinRequested", "memberJoined", "madeGuardian", "madeBabysitter"];
 
@@ -24,22 +24,12 @@ function MemberSections({ members }: { members: Member[] }): ReactNode {
   const navigation = useAppNavigation();
   const { id: groupId, isGuardian } = useActiveGroup();
   useMarkSeen({ groupId, kinds: SHOWN_HERE });
-  const asking = members.filter(({ status }) => status === "pending");
   const active = members.filter(({ status }) => status === "active");
   const blocked = members.filter((member) => member.blocked);
 
   return (
     <>
-      {isGuardian && asking.length > 0 && (
-        <Section title={t("asking")}>
-          {asking.map((request) => (
-            <RequestCard key={request.id} request={request} />
-          ))}
-          <Words size="caption" color="soft">
-            {t("request.verified")}
-          </Words>
-        </Section>
-      )}
+      {isGuardian && <JoinRequests members={members} />}
       <Section title={t("inGroup")}>
         <Card>
           {active.map((member) => (
