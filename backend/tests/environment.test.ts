@@ -20,6 +20,9 @@ describe("the server's settings", () => {
     ["DATABASE_URL", "mysql://db.example"],
     ["TRUST_PROXY", "true"],
     ["PORT", "70000"],
+    ["SENTRY_DSN", "sentry.example"],
+    ["SENTRY_DSN", "https://sentry.example/7"],
+    ["SENTRY_DSN", "https://key:secret@sentry.example/7"],
   ])("refuses %s=%s", (name, value) => {
     expect(readEnvironment({ ...required, [name]: value }).problems).toEqual([expect.stringContaining(`${name} must`)]);
   });

@@ -4,6 +4,7 @@ import type { Route } from "./route";
 export const accountRoutes: Route[] = [
   ["get", "/me", account.show],
   ["patch", "/me", account.change],
+  ["delete", "/me", account.remove],
   ["delete", "/groups/:id", account.removeGroup],
   ["delete", "/auth/session", account.signOut],
 ];

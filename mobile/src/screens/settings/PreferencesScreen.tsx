@@ -13,6 +13,7 @@ import { useAppNavigation } from "../../navigation/routes";
 import { useTier } from "../../stores/tier";
 import { LeaveGroupButton } from "../members/LeaveGroupButton";
 import { AccountDeletion } from "./AccountDeletion";
+import { DeleteGroupButton } from "./DeleteGroupButton";
 import { SettingCard } from "./SettingCard";
 
 export function PreferencesScreen(): ReactNode {
@@ -50,9 +51,10 @@ export function PreferencesScreen(): ReactNode {
         detail={t(isPro ? "pro.active" : "pro.pitch")}
         onPress={() => navigation.navigate("Subscription")}
       />
-      {group?.membership.status === "active" && (
+      {group && group.membership.status !== "removed" && (
         <Section title={group.name}>
           <LeaveGroupButton />
+          {group.membership.status === "active" && <DeleteGroupButton group={group} />}
         </Section>
       )}
       <Section title={t("account")}>
