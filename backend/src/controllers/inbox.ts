@@ -1,6 +1,6 @@
 import { readMarksSchema } from "@lullakin/contract";
 import { z } from "zod";
-import { findEntry, listEntries } from "../services/inbox/entries";
+import { findEntry, listEntries, listUnreadEntries } from "../services/inbox/entries";
 import { markEntriesRead } from "../services/inbox/readMarks";
 import { pageQuerySchema } from "../utils/paging";
 import { readInput, Refusal } from "../utils/refusal";
@@ -9,7 +9,8 @@ import { pathId, type Call } from "./call";
 const listQuerySchema = pageQuerySchema.extend({ unread: z.stringbool("unread must be true or false").optional() });
 
 export async function list({ context, caller, req, res }: Call): Promise<void> {
-  res.json(await listEntries(context, caller.user.id, readInput(listQuerySchema, req.query)));
+  const { unread, cursor } = readInput(listQuerySchema, req.query);
+  res.json(await (unread ? listUnreadEntries : listEntries)(context, caller.user.id, cursor));
 }
 
 export async function show({ context, caller, req, res }: Call): Promise<void> {

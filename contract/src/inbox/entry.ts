@@ -26,6 +26,13 @@ export interface InboxPage extends Paged {
   notifications: InboxEntry[];
 }
 
+/** A badge shows "99+" from here on, so counting stops. */
+export const UNREAD_COUNT_CAP = 100;
+
+export interface UnreadPage extends InboxPage {
+  unreadCount: number;
+}
+
 export const readMarksSchema = z.object({
   ids: z
     .array(recordId, "ids must be a list of notification ids")

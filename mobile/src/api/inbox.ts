@@ -1,8 +1,12 @@
-import type { InboxEntry, InboxPage } from "@lullakin/contract";
+import type { InboxEntry, InboxPage, UnreadPage } from "@lullakin/contract";
 import { request } from "./http";
 
-export function getInboxPage(params: { cursor?: string | null; unread?: boolean }): Promise<InboxPage> {
-  return request("get", "/notifications", { params });
+export function getInboxPage(cursor: string | null): Promise<InboxPage> {
+  return request("get", "/notifications", { params: { cursor } });
+}
+
+export function getUnreadPage(): Promise<UnreadPage> {
+  return request("get", "/notifications", { params: { unread: true } });
 }
 
 export async function getInboxEntry(id: string): Promise<InboxEntry> {

@@ -1,18 +1,18 @@
-import type { InboxEntry, InboxPage } from "@lullakin/contract";
-import { getInboxEntry, getInboxPage, postEverythingRead, postReadMarks } from "../api/inbox";
+import type { InboxEntry, UnreadPage } from "@lullakin/contract";
+import { getInboxEntry, getInboxPage, getUnreadPage, postEverythingRead, postReadMarks } from "../api/inbox";
 import { useAction, type Action } from "./useAction";
 import { usePagedRead, useRead, type PagedRead, type Read } from "./useRead";
 
 export function useInbox(): PagedRead<InboxEntry> {
   return usePagedRead(["inbox", null, "all"], async (cursor) => {
-    const { notifications, nextCursor } = await getInboxPage({ cursor });
+    const { notifications, nextCursor } = await getInboxPage(cursor);
     return { items: notifications, nextCursor };
   });
 }
 
 /** The newest page of what is unread, in all my groups. */
-export function useUnreadEntries(): Read<InboxPage> {
-  return useRead(["inbox", null, "unread"], () => getInboxPage({ unread: true }));
+export function useUnreadEntries(): Read<UnreadPage> {
+  return useRead(["inbox", null, "unread"], getUnreadPage);
 }
 
 export function useInboxEntry(id: string): Read<InboxEntry> {

@@ -1,4 +1,4 @@
-import { PARTING_KINDS, type InboxEntry, type InboxPage, type NotificationKind } from "@lullakin/contract";
+import { PARTING_KINDS, UNREAD_COUNT_CAP, type InboxEntry, type InboxPage, type UnreadPage } from "@lullakin/contract";
 import { and, desc, eq, inArray, isNull, or, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../../context";
 import type { Database } from "../../database/connection";
@@ -12,8 +12,7 @@ import { users, type UserRow } from "../../models/users";
 import { cutPage, PAGE_FETCH, type Position } from "../../utils/paging";
 import { presentPerson } from "../account/profile";
 
-interface EntryRow extends Pick<InboxEntry, "id" | "userId" | "refId" | "groupId" | "groupName" | "gone"> {
-  kind: NotificationKind;
+interface EntryRow extends Pick<InboxEntry, "id" | "userId" | "kind" | "refId" | "groupId" | "groupName" | "gone"> {
   readAt: Date | null;
   createdAt: Date;
   startAt: Date | null;
@@ -39,7 +38,7 @@ const gone = sql<boolean>`case ${kind}
   when 'commentAdded' then (select ${posts.id} from ${posts} where ${posts.id} = ${refId}) is null
   else false end`;
 
-function entriesWhere(...conditions: SQL[]): (db: Database) => EntryStatement {
+function newestEntries(limit: number, ...conditions: SQL[]): (db: Database) => EntryStatement {
   return prepared((db) =>
     db
       .select({
@@ -54,14 +53,14 @@ function entriesWhere(...conditions: SQL[]): (db: Database) => EntryStatement {
       .leftJoin(assignments, eq(assignments.id, refId))
       .where(and(eq(userId, given("userId")), ownerMaySee, ...conditions))
       .orderBy(desc(createdAt), desc(id))
-      .limit(PAGE_FETCH),
+      .limit(limit),
   );
 }
 
 const beforeCursor = sql`(${createdAt}, ${id}) < (${given("at")}, ${given("id")})`;
-const selectPage = entriesWhere(beforeCursor);
-const selectUnreadPage = entriesWhere(beforeCursor, isNull(readAt));
-const selectOne = entriesWhere(eq(id, given("id")));
+const selectPage = newestEntries(PAGE_FETCH, beforeCursor);
+const selectUnread = newestEntries(UNREAD_COUNT_CAP, beforeCursor, isNull(readAt));
+const selectOne = newestEntries(1, eq(id, given("id")));
 
 const TOP = { at: "infinity", id: "00000000-0000-0000-0000-000000000000" };
 
@@ -76,14 +75,18 @@ function presentEntry(row: EntryRow): InboxEntry {
   };
 }
 
-export async function listEntries(
-  { db }: Context,
-  ownerId: string,
-  { cursor, unread }: { cursor?: Position; unread?: boolean },
-): Promise<InboxPage> {
-  const fetched = await (unread ? selectUnreadPage : selectPage)(db).execute({ userId: ownerId, ...(cursor ?? TOP) });
+function presentPage(fetched: EntryRow[]): InboxPage {
   const { rows, nextCursor } = cutPage(fetched, (row) => row.createdAt);
   return { notifications: rows.map(presentEntry), nextCursor };
+}
+
+export async function listEntries({ db }: Context, ownerId: string, cursor?: Position): Promise<InboxPage> {
+  return presentPage(await selectPage(db).execute({ userId: ownerId, ...(cursor ?? TOP) }));
+}
+
+export async function listUnreadEntries({ db }: Context, ownerId: string, cursor?: Position): Promise<UnreadPage> {
+  const fetched = await selectUnread(db).execute({ userId: ownerId, ...(cursor ?? TOP) });
+  return { ...presentPage(fetched), unreadCount: fetched.length };
 }
 
 /** Null if the entry is someone else's, or is about a group that its owner is no longer in. */

@@ -24,13 +24,14 @@ const MAILED_ONCE_WHILE_UNREAD: NotificationKind[] = ["messageSent", "commentAdd
 
 const given = sql.placeholder;
 
-// Here and in settleEntries, rows are locked in the order of their owners, so parallel writers cannot deadlock.
+// Here and in settleEntries, rows are locked by item, then by owner, so parallel writers cannot deadlock.
 const upsertEntries = sql`
   insert into notifications as earlier (user_id, group_id, kind, ref_id, actor_id, created_at, mail_due_at)
-  select id, ${given("groupId")}, ${given("kind")}, ${given("refId")}, ${given("actorId")}, ${given("now")},
+  select id, ${given("groupId")}, ${given("kind")}, ref_id, ${given("actorId")}, ${given("now")},
     case when coalesce((notification_toggles ->> ${given("category")}::text)::boolean, ${given("mailedByDefault")})
       then ${given("mailDueAt")}::timestamptz end
-  from users where id = any(${given("userIds")}) and deleted_at is null order by id
+  from (select distinct * from unnest(${given("userIds")}::uuid[], ${given("refIds")}::uuid[]) as pair(id, ref_id)) wanted
+  join users using (id) where deleted_at is null order by ref_id, id
   on conflict (ref_id, kind, user_id, ${repeatActor}) where ${takesRepeats} do update
   set actor_id = excluded.actor_id, created_at = excluded.created_at, read_at = null,
     mail_due_at = case when ${given("mailedOnce")} and earlier.read_at is null
@@ -52,19 +53,24 @@ const writeEntries = prepared((db) => {
 });
 
 /**
- * Puts an entry in each recipient's inbox and queues the mail for it, in one statement.
+ * Writes inbox entries about any number of items and queues their mail, in one statement.
  * Nobody hears of their own action, except the answer to a change.
  */
-export async function notify(tx: Transaction, recipients: string[], occurrence: Occurrence): Promise<void> {
+export async function notifyEach(
+  tx: Transaction,
+  entries: { userId: string; refId: string }[],
+  occurrence: Omit<Occurrence, "refId">,
+): Promise<void> {
   const { kind, actorId } = occurrence;
   const tellsActor = kind === "changeAccepted" || kind === "changeRejected";
-  const userIds = recipients.filter((userId) => tellsActor || userId !== actorId);
-  if (userIds.length === 0) return;
+  const wanted = entries.filter(({ userId }) => tellsActor || userId !== actorId);
+  if (wanted.length === 0) return;
   const category = NOTIFICATION_KINDS[kind];
   const { told } = onlyRow(
     await writeEntries(tx.db).execute({
       ...occurrence,
-      userIds,
+      userIds: wanted.map(({ userId }) => userId),
+      refIds: wanted.map(({ refId }) => refId),
       category,
       now: tx.now,
       chatStepAgo: new Date(tx.now.getTime() - CHAT_ENTRY_STEP_MS),
@@ -74,6 +80,12 @@ export async function notify(tx: Transaction, recipients: string[], occurrence: 
     }),
   );
   signalPeople(tx, told, null, ["inbox"]);
+}
+
+/** Tells several people of one item. */
+export function notify(tx: Transaction, recipients: string[], { refId, ...occurrence }: Occurrence): Promise<void> {
+  const entries = recipients.map((userId) => ({ userId, refId }));
+  return notifyEach(tx, entries, occurrence);
 }
 
 const settleEntries = prepared((db) => {

@@ -1,4 +1,4 @@
-import { MINUTE_MS, NOTIFICATION_KINDS, wantsMail, type InboxEntry } from "@lullakin/contract";
+import { MINUTE_MS, NOTIFICATION_KINDS, REMINDER_LEAD_MS, wantsMail, type InboxEntry } from "@lullakin/contract";
 import { and, eq, gt, isNull, lte } from "drizzle-orm";
 import type { Context } from "../../context";
 import { entryLetter } from "../../mail/entryLetter";
@@ -15,13 +15,14 @@ const CLAIM_MS = 10 * MINUTE_MS;
 async function isStillNews({ db, clock }: Context, entry: InboxEntry): Promise<boolean> {
   if (entry.gone) return false;
   if (entry.kind !== "assignmentReminder") return true;
-  const stillTheirs = and(
+  const stillDue = and(
     eq(assignments.id, entry.refId),
     eq(assignments.status, "taken"),
     eq(assignments.takenBy, entry.userId),
+    lte(assignments.startAt, new Date(clock.now().getTime() + REMINDER_LEAD_MS)),
     gt(assignments.endAt, clock.now()),
   );
-  return (await db.$count(assignments, stillTheirs)) > 0;
+  return (await db.$count(assignments, stillDue)) > 0;
 }
 
 /** Judged when the mail is about to leave, since anything may have changed while it waited. */

@@ -10,7 +10,7 @@ import { useAppNavigation } from "../../navigation/routes";
 export function InboxBell(): ReactNode {
   const { t } = useTranslation(["inbox", "common"]);
   const navigation = useAppNavigation();
-  const count = useUnreadEntries().data?.notifications.length ?? 0;
+  const count = useUnreadEntries().data?.unreadCount ?? 0;
   return (
     <Touchable
       label={count > 0 ? t("common:unread", { label: t("title"), count }) : t("title")}

@@ -1,4 +1,4 @@
-import type { InboxEntry } from "@lullakin/contract";
+import { UNREAD_COUNT_CAP, type InboxEntry } from "@lullakin/contract";
 import type { ComponentType, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -29,12 +29,14 @@ const SwipeArea = loadLater<SwipeAreaProps>(
   ({ children }) => children(StillRow),
 );
 
-function UnreadSummary({ count, more }: { count: number; more: boolean }): ReactNode {
+function UnreadSummary({ count }: { count: number }): ReactNode {
   const { t } = useTranslation("inbox");
   const marking = useMarkEverythingRead();
   return (
     <Row wrap gap="xs" style={styles.summary}>
-      <Words size="section">{t(more ? "unreadOver" : "unreadCount", { n: count })}</Words>
+      <Words size="section">
+        {count < UNREAD_COUNT_CAP ? t("unreadCount", { n: count }) : t("unreadOver", { n: count - 1 })}
+      </Words>
       <Button
         kind="quiet"
         label={t("markEverythingRead")}
@@ -50,7 +52,7 @@ function EntryList({ SwipeRow }: { SwipeRow: ComponentType<SwipeRowProps> }): Re
   const navigation = useAppNavigation();
   const group = useActiveGroup();
   const entries = useInbox();
-  const unread = useUnreadEntries().data;
+  const unreadCount = useUnreadEntries().data?.unreadCount ?? 0;
   const marking = useMarkRead();
   const now = useNow();
 
@@ -73,11 +75,7 @@ function EntryList({ SwipeRow }: { SwipeRow: ComponentType<SwipeRowProps> }): Re
   return (
     <PagedList
       read={entries}
-      header={
-        unread?.notifications.length ? (
-          <UnreadSummary count={unread.notifications.length} more={unread.nextCursor !== null} />
-        ) : null
-      }
+      header={unreadCount > 0 && <UnreadSummary count={unreadCount} />}
       empty={<Explainer icon="notifications-outline" title={t("empty.title")} text={t("empty.text")} />}
       draw={(entry) => (
         <SwipeRow label={t("markRead")} enabled={!entry.readAt} onSwipe={() => markRead(entry)}>
