@@ -51,6 +51,8 @@ test("a post with a photo is shared, liked, commented on and deleted, live", asy
   await press(guardian.getByRole("dialog"), "Delete post");
   await expect(shown(guardian, "No posts yet")).toBeVisible();
   await expect(shown(author, "This is no longer here")).toBeVisible();
+  await press(author, "Back");
+  await expect(shown(author, "No posts yet")).toBeVisible();
 });
 
 test("a photo post written offline survives a reload and a lost answer, and arrives once", async ({ phone, stack }) => {
