@@ -28,7 +28,7 @@ export type TabRoutes = Record<TabName, NavigatorScreenParams<TabStackRoutes> | 
 /** These cover the tab bar and need an active membership. */
 export type GroupFormRoutes = {
   Invite: undefined;
-  AssignmentForm: { id?: string } | undefined;
+  AssignmentForm: { id?: string; day?: string } | undefined;
   ProposeChange: { id: string };
   CareLog: { id: string; type?: string; childIds?: string };
   ChildForm: { id?: string } | undefined;
