@@ -2,12 +2,21 @@ import type { ChatClientEvents, ChatServerEvents } from "./chat/events";
 
 /** What a person reads about their own account. */
 export const ACCOUNT_TOPICS = ["me", "groups", "inbox"] as const;
-export type AccountTopic = (typeof ACCOUNT_TOPICS)[number];
 
 /** What a member reads within one group. */
-export type GroupTopic = "group" | "members" | "children" | "assignments" | "careLogs" | "progress" | "chat" | "posts";
+export const GROUP_TOPICS = [
+  "group",
+  "members",
+  "children",
+  "assignments",
+  "careLogs",
+  "progress",
+  "chat",
+  "posts",
+] as const;
 
-export type Topic = AccountTopic | GroupTopic;
+export const ALL_TOPICS = [...ACCOUNT_TOPICS, ...GROUP_TOPICS];
+export type Topic = (typeof ALL_TOPICS)[number];
 
 /** Says what to read again. It carries no content, so a late or repeated one is harmless. */
 export interface ChangeSignal {

@@ -1,18 +1,35 @@
 import { once } from "node:events";
-import { MAX_BODY_BYTES } from "@lullakin/contract";
+import { ALL_TOPICS, MAX_BODY_BYTES } from "@lullakin/contract";
 import { createAdapter } from "@socket.io/postgres-adapter";
-import type { Pool } from "pg";
+import type { Pool, PoolClient } from "pg";
 import { Server } from "socket.io";
 import type { LiveServer, Parts } from "../context";
 
-/** A Socket.IO server whose events reach the other servers through PostgreSQL. */
-export async function openRelay({ settings, logger }: Parts, pool: Pool): Promise<LiveServer> {
+function isListener(client: PoolClient): boolean {
+  return client.listenerCount("notification") > 0;
+}
+
+/** Calls back when the adapter listens again after losing its connection. */
+function watchListener(pool: Pool, onListeningAgain: () => void): void {
+  function awaitListen(client: PoolClient): void {
+    client.once("drain", () => {
+      if (!isListener(client)) return;
+      pool.off("acquire", awaitListen);
+      onListeningAgain();
+    });
+  }
   pool.on("connect", (client) =>
     client.once("error", (fault: Error) => {
-      // The adapter never gives its broken listening connection back, which would use up the pool.
-      if (client.listenerCount("notification") > 0 && !pool.ending) client.release(fault);
+      if (!isListener(client) || pool.ending) return;
+      // The adapter never gives its broken connection back, which would use up the pool.
+      client.release(fault);
+      pool.off("acquire", awaitListen).on("acquire", awaitListen);
     }),
   );
+}
+
+/** A Socket.IO server whose events reach the other servers through PostgreSQL. */
+export async function openRelay({ settings, logger }: Parts, pool: Pool): Promise<LiveServer> {
   const io: LiveServer = new Server({
     serveClient: false,
     maxHttpBufferSize: MAX_BODY_BYTES,
@@ -23,6 +40,8 @@ export async function openRelay({ settings, logger }: Parts, pool: Pool): Promis
       errorHandler: (fault) => logger.warn({ fault }, "socket relay fault"),
     }),
   });
+  // This server's sockets stayed up while it heard nothing from the others, so they cannot know of the gap.
+  watchListener(pool, () => io.local.emit("changed", { groupId: null, topics: ALL_TOPICS }));
   // The adapter connects by itself, and would keep a connection that arrived after it was closed.
   await once(pool, "acquire");
   return io;
