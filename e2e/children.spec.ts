@@ -30,13 +30,15 @@ test("a guardian adds and edits a child, and a sitter in another time zone reads
   await press(page, "Edit Ella");
   await page.reload();
   await expect(birthDate).toHaveValue("2024-04-04");
+  await field(page, "Name").fill("W".repeat(40));
   const ella = (await nora.api("GET", `/groups/${group.id}/children`)).children[1];
   await nora.api("PATCH", `/children/${ella.id}`, { allergies: "Eggs, sesame and cow’s milk. ".repeat(10) });
-  await field(page, "Name").fill("W".repeat(40));
+  await expect(field(page, "Allergies")).toHaveValue(/^Eggs/);
   await press(page, "Save");
   await expect(shown(sitter, "W".repeat(40))).toBeVisible();
   await expect(shown(sitter, "Allergies: Eggs, sesame")).toBeVisible();
-  await button(page, "Add child").waitFor();
+  await page.goto("/family/children");
+  await button(page, "Edit Leo").waitFor();
   await inspect(page, "children");
 
   await press(page, "Add child");

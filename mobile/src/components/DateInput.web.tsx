@@ -57,7 +57,7 @@ export function DateInput({ type, text, onType, ...frame }: Props): ReactNode {
           boxSizing: "border-box",
           width: "100%",
           borderStyle: "solid",
-          fontFamily: "system-ui, sans-serif",
+          fontFamily: "-apple-system, BlinkMacSystemFont, Segoe UI, Roboto, Helvetica, Arial, sans-serif",
           colorScheme: isDark ? "dark" : "light",
         }}
       />

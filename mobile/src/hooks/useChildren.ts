@@ -16,7 +16,7 @@ export function useAddChild(groupId: string): Action<ChildDetails, Child> {
 }
 
 export function useEditChild(id: string): Action<ChildChanges, Child> {
-  return useAction((changes: ChildChanges) => patchChild(id, changes), ["children", "assignments"]);
+  return useAction((changes: ChildChanges) => patchChild(id, changes), ["children", "assignments", "careLogs"]);
 }
 
 /** How many upcoming assignments a removal would cancel, and how many would go on with other children. */

@@ -1,5 +1,8 @@
 import { Platform } from "react-native";
 
+// jest-expo poses as Expo Go, where the library refuses to work.
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
+
 const FOUR_YEARS_MS = 4 * 365 * 24 * 3600_000;
 
 /** What the phone holds. Tests read and change it. */

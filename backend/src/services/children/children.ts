@@ -69,7 +69,7 @@ export function editChild(context: Context, userId: string, id: string, changes:
     const row = onlyRow(
       await tx.db.update(children).set({ name, birthDate, allergies, notes }).where(eq(children.id, id)).returning(),
     );
-    signalGroup(tx, access, ["children", "assignments"]);
+    signalGroup(tx, access, ["children", "assignments", "careLogs"]);
     return presentChild(row);
   });
 }

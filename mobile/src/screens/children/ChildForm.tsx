@@ -17,7 +17,8 @@ import { dayOf } from "../../utils/plainDate";
 
 interface Props {
   title: string;
-  initial: ChildDetails;
+  /** Fields that were not edited here follow it. */
+  stored: ChildDetails;
   saving: { isPending: boolean; error: unknown };
   /** `changes` holds only the fields that were edited here. */
   onSave: (entry: { details: ChildDetails; changes: ChildChanges; onSuccess: () => void }) => void;
@@ -25,21 +26,22 @@ interface Props {
   extra?: (leave: () => void) => ReactNode;
 }
 
-export function ChildForm({ title, initial, saving, onSave, extra }: Props): ReactNode {
+export function ChildForm({ title, stored, saving, onSave, extra }: Props): ReactNode {
   const { t } = useTranslation(["children", "common"]);
   const navigation = useAppNavigation();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(childDetailsSchema(dayOf(useNow()))),
-    defaultValues: {
-      name: initial.name,
-      birthDate: initial.birthDate ?? null,
-      allergies: initial.allergies ?? "",
-      notes: initial.notes ?? "",
+    resetOptions: { keepDirtyValues: true },
+    values: {
+      name: stored.name,
+      birthDate: stored.birthDate ?? null,
+      allergies: stored.allergies ?? "",
+      notes: stored.notes ?? "",
     },
   });
-  const { isDirty, dirtyFields, errors } = formState;
+  const { dirtyFields, errors } = formState;
   const { value, onChange } = useController({ control, name: "birthDate" }).field;
-  const markSaved = useDiscardGuard(isDirty);
+  const markSaved = useDiscardGuard(Object.values(dirtyFields).some(Boolean));
 
   function leave(): void {
     markSaved();

@@ -16,7 +16,7 @@ function AddChild({ groupId }: { groupId: string }): ReactNode {
   return (
     <ChildForm
       title={t("add")}
-      initial={{ name: "" }}
+      stored={{ name: "" }}
       saving={add}
       onSave={({ details, onSuccess }) => add.mutate(details, { onSuccess })}
     />
@@ -29,7 +29,7 @@ function EditChild({ child }: { child: Child }): ReactNode {
   return (
     <ChildForm
       title={t("edit")}
-      initial={child}
+      stored={child}
       saving={edit}
       // Sending every field would undo an allergy that another guardian added meanwhile.
       onSave={({ changes, onSuccess }) => edit.mutate(changes, { onSuccess })}
