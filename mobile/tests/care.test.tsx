@@ -1,5 +1,7 @@
 import { HOUR_MS, TROPHIES } from "@lullakin/contract";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
+import { usePrompts } from "../src/stores/prompts";
 import { NORA, openApp, press } from "./support/app";
 
 const hoursFromNow = (hours) => new Date(Date.now() + hours * HOUR_MS).toISOString();
@@ -30,6 +32,8 @@ function openSitting(path, answers = {}) {
     },
   });
 }
+
+beforeEach(() => usePrompts.setState({ toast: null }));
 
 test("the form asks what kind of diaper it was, and drops the kind when the type changes", async () => {
   const { sent } = await openSitting("/log");
@@ -66,7 +70,10 @@ test("a trophy's moment ends by itself, even if the server cannot be told", asyn
   });
   const progress = { points: 60, level: 2, counts: { assignmentsDone: 6, logsAdded: 0, postsMade: 0 }, trophies };
   await openApp({ link: "lullakin://family/trophies", answers: { "GET /groups/group-1/progress": { progress } } });
-  expect(await screen.findByText("New trophy")).toBeOnTheScreen();
+  await screen.findByText("60 points", {}, { timeout: 30_000 });
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("New trophy: First sitting"),
+  );
   await waitFor(() => expect(screen.queryAllByText("New trophy").length).toBe(0), { timeout: 30_000 });
   expect(screen.getByRole("progressbar", { name: "Level 2" })).toHaveAccessibilityValue({ now: 10, max: 50 });
   expect(screen.getByText("6 of 10")).toBeOnTheScreen();

@@ -36,5 +36,3 @@ export const careLogs = pgTable(
     index().on(table.groupId),
   ],
 );
-
-export type CareLogRow = typeof careLogs.$inferSelect;

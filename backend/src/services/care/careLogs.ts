@@ -5,7 +5,7 @@ import type { Database } from "../../database/connection";
 import { onlyRow, prepared } from "../../database/statements";
 import { transact } from "../../database/transaction";
 import { assignments } from "../../models/assignments";
-import { careLogs, type CareLogRow } from "../../models/careLogs";
+import { careLogs } from "../../models/careLogs";
 import { children } from "../../models/children";
 import { users } from "../../models/users";
 import { Refusal } from "../../utils/refusal";

@@ -51,7 +51,7 @@ function EntryRow({ entry }: { entry: CareEntry | Paired<CareEntry> }): ReactNod
   const { queued } = entry;
   return (
     <Column gap="xs" role="listitem">
-      <Row style={styles.row}>
+      <Row style={[styles.row, queued && styles.roomForDelete]}>
         <Icon name={CARE_ICONS[entry.type]} size={ICON_SIZE} color="brand" />
         <Row grow wrap gap="xs">
           <Column style={styles.text}>
@@ -108,7 +108,7 @@ export function CareTimeline({ entries, now }: { entries: CareEntry[]; now: numb
 
 function EntryList({ entries }: { entries: CareEntry[] }): ReactNode {
   return (
-    <Column gap="xs" role="list">
+    <Column gap="md" role="list">
       {entries.map((entry) => (
         <EntryRow key={entry.id} entry={entry} />
       ))}
@@ -121,5 +121,6 @@ const styles = StyleSheet.create({
   row: { minHeight: TARGET },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   note: { marginStart: ICON_SIZE + space.md },
+  roomForDelete: { paddingEnd: TARGET - space.md },
   flush: { marginHorizontal: -space.md },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Card } from "../../components/Card";
-import { IconTile } from "../../components/Icon";
+import { Icon } from "../../components/Icon";
 import { Column, Row } from "../../components/Layout";
 import { loadLater } from "../../components/loadLater";
 import { Words } from "../../components/Words";
@@ -33,12 +33,12 @@ function Celebration({ trophy, onOver }: { trophy: MyTrophy; onOver: (code: Trop
   }, [code, title, onOver, t]);
 
   return (
-    <Card style={[styles.card, { borderColor: colors.warning }]}>
+    <Card style={[styles.card, { borderColor: colors.warning, backgroundColor: colors.warningTint }]}>
       <Row gap="lg">
         <Flourish>
-          <IconTile name={TROPHY_ICONS[code]} tone="warning" />
+          <Icon name={TROPHY_ICONS[code]} size={40} color="warning" />
         </Flourish>
-        <Column style={styles.text}>
+        <Column grow>
           <Words size="label" color="warning">
             {t("newTrophy")}
           </Words>
@@ -67,7 +67,6 @@ export function TrophyMoment(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  place: { position: "absolute", left: space.lg, right: space.lg, alignItems: "center", pointerEvents: "none" },
-  card: { maxWidth: "100%", paddingEnd: space.xl, boxShadow: "0 8px 24px rgba(23, 21, 43, 0.25)" },
-  text: { flexShrink: 1 },
+  place: { position: "absolute", left: space.lg, right: space.lg, pointerEvents: "none" },
+  card: { boxShadow: "0 8px 24px rgba(23, 21, 43, 0.25)" },
 });
