@@ -22,6 +22,7 @@ export function CalendarScreen({ route: { params } }: ScreenProps<"Calendar">): 
   const { id: groupId, isGuardian } = useActiveGroup();
   const now = useNow();
   const period = params?.view === "week" ? "week" : "month";
+  const chosen = readDay(params?.day) ?? dayOf(now);
 
   if (!isGuardian) {
     return (
@@ -41,7 +42,11 @@ export function CalendarScreen({ route: { params } }: ScreenProps<"Calendar">): 
   return (
     <Screen
       header={<BackHeader title={t("title")} accessory={toToday} />}
-      add={{ label: t("post"), spokenLabel: t("postSpoken"), onPress: () => navigation.navigate("AssignmentForm") }}
+      add={{
+        label: t("post"),
+        spokenLabel: t("postSpoken"),
+        onPress: () => navigation.navigate("AssignmentForm", { day: chosen }),
+      }}
     >
       <Segments
         options={PERIODS.map((value) => ({ value, label: t(`${value}.name`) }))}
@@ -51,7 +56,7 @@ export function CalendarScreen({ route: { params } }: ScreenProps<"Calendar">): 
       <CalendarBody
         groupId={groupId}
         period={period}
-        chosen={readDay(params?.day) ?? dayOf(now)}
+        chosen={chosen}
         now={now}
         onChoose={(day) => navigation.setParams({ day })}
       />
