@@ -15,6 +15,9 @@ const test = base.extend({
   },
 });
 
+// A service worker can hide requests from page.route.
+test.use({ serviceWorkers: "block" });
+
 test("a crash on a screen full of private text reaches Sentry without any of it, and there is a way back", async ({
   reporting: { sentry, page, group, nora },
 }) => {
@@ -78,7 +81,7 @@ test("a crash on a screen full of private text reaches Sentry without any of it,
   }
 });
 
-test("without a DSN, Sentry is never downloaded, and a saved answer that crashes is dropped", async ({
+test("without a DSN, Sentry is never loaded, and a saved answer that crashes is dropped", async ({
   browser,
   stack,
 }) => {

@@ -31,7 +31,7 @@ function withoutMessage({ type = "", mechanism, stacktrace }: Exception): Except
 
 /** Builds the report anew from listed fields, so that nothing which Sentry gathers can slip through. */
 export function listedFieldsOf(event: ErrorEvent): ErrorEvent {
-  const { type, event_id, timestamp, platform, level, release, dist, environment } = event;
+  const { type, event_id, timestamp, level, release, dist, environment } = event;
   const exception = { values: event.exception?.values?.map(withoutMessage) };
-  return { type, event_id, timestamp, platform, level, release, dist, environment, exception };
+  return { type, event_id, timestamp, platform: "javascript", level, release, dist, environment, exception };
 }

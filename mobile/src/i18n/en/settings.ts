@@ -1,7 +1,7 @@
 export const settings = {
   account: "Account",
   notifications: "Notifications",
-  notificationsDetail: "What you hear about by push and email",
+  notificationsDetail: "Choose what you hear about",
   signOut: "Sign out",
   profile: {
     title: "Name and photo",
