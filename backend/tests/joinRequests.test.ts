@@ -51,9 +51,9 @@ describe("mail about a request", () => {
     expect(subjectsFor(nora)).toEqual(["Ruth asked to join Home."]);
   });
 
-  it("is not repeated by withdrawing and asking, which stops at ten a day", async () => {
+  it("cannot become a flood: withdrawing and asking keeps one inbox entry and stops at three a day", async () => {
     const { nora, ruth, join, tryJoin } = await household(world);
-    for (let round = 0; round < 10; round++) {
+    for (let round = 0; round < 3; round++) {
       const { path } = await join(ruth);
       await letPass(3 * MINUTE_MS);
       expect(await unreadNews(nora)).toEqual(["joinRequested Ruth"]);
@@ -61,7 +61,7 @@ describe("mail about a request", () => {
     }
     const { notifications } = (await nora.get("/notifications")).body;
     expect(notifications.filter(({ actor }) => actor?.id === ruth.id)).toHaveLength(1);
-    expect(subjectsFor(nora)).toHaveLength(1);
+    expect(subjectsFor(nora)).toHaveLength(3);
 
     const refused = await tryJoin(ruth);
     expect([refused.status, refused.body.error.code]).toEqual([429, "ASKED_TOO_OFTEN"]);

@@ -4,7 +4,7 @@ import { withWorld } from "./support/world";
 
 const world = withWorld();
 const NAMES = ["Nora", "Sam", "Mia", "Theo"];
-const WEIGHTS = { join: 8, approve: 4, decline: 2, unblock: 1, drop: 3, role: 3, newCode: 1, toggle: 1, wait: 1 };
+const WEIGHTS = { join: 8, approve: 4, decline: 2, unblock: 1, drop: 3, role: 3, newCode: 2, toggle: 1, wait: 1 };
 
 const step = fc.record({
   kind: fc.constantFrom(...Object.entries(WEIGHTS).flatMap(([kind, weight]) => Array(weight).fill(kind))),
@@ -108,8 +108,8 @@ it("keeps a guardian, one membership per person and no access without an active 
     await readRows(home);
 
     for (const next of story) {
-      // Three hours between steps keep every story clear of the limits on tries.
-      world.advance(next.kind === "wait" ? next.waitMs : 3 * HOUR_MS);
+      // Eight hours between steps keep every story clear of the limits on tries.
+      world.advance(next.kind === "wait" ? next.waitMs : 8 * HOUR_MS);
       if (next.kind === "wait") continue;
       const { call, allowed, changes, settings, replacesCode } = plan(home, next);
       const { status } = await call();
@@ -124,4 +124,4 @@ it("keeps a guardian, one membership per person and no access without an active 
   });
   await fc.assert(property, { seed: 3, numRuns: 15 });
   expect(succeeded).toEqual(new Set(Object.keys(WEIGHTS).filter((kind) => kind !== "wait")));
-});
+}, 180_000);

@@ -4,5 +4,5 @@ export const memberRefusals = {
   REQUEST_WITHDRAWN: [409, "This request has been withdrawn"],
   NOT_A_MEMBER: [409, "That person is not in the group"],
   LAST_GUARDIAN: [409, "You are the last guardian, and a group always needs one. Make someone else a guardian first"],
-  ASKED_TOO_OFTEN: [429, "You have asked to join this group 10 times in 24 hours. Try again tomorrow"],
+  ASKED_TOO_OFTEN: [429, "You have asked to join this group 3 times in 24 hours. Try again tomorrow"],
 } as const;

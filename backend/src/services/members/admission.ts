@@ -9,8 +9,8 @@ import { lockTally, type Limits } from "../attempts";
 import { notify } from "../inbox/notify";
 import { presentMembership, signalMembership } from "./records";
 
-// The inbox folds repeats into one entry, but each still makes that entry unread again.
-const ARRIVALS: Limits = [{ tries: 10, withinMs: DAY_MS }];
+// Guardians hear of every arrival, by mail too, so this limit is what keeps one person from flooding them.
+const ARRIVALS: Limits = [{ tries: 3, withinMs: DAY_MS }];
 
 /** Someone who has shown a working code, with their earlier membership of that group, if any. */
 export interface Applicant {
