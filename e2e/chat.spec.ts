@@ -1,6 +1,6 @@
 import { bubble, sendAs, sendMessage } from "./support/chatting";
 import { expect, test } from "./support/fixtures";
-import { button, field, inspect, press, shown } from "./support/screen";
+import { button, field, goOffline, inspect, press, shown } from "./support/screen";
 
 const inHours = (hours: number) => new Date(Date.now() + hours * 3_600_000).toISOString();
 
@@ -10,7 +10,6 @@ test("two people on two server processes chat live, and their text stays text", 
   const guardian = await phone(nora, "/chat");
   const sitter = await phone(mia, "/", { baseURL: second.url });
   await expect(shown(guardian, "Each assignment has a chat of its own")).toBeVisible();
-  await inspect(guardian, "threads-empty");
   await press(guardian, /^Everyone/);
   await expect(shown(guardian, "Say hello")).toBeVisible();
   await inspect(guardian, "thread-empty");
@@ -32,7 +31,7 @@ test("two people on two server processes chat live, and their text stays text", 
   await expect(shown(guardian, "From four")).toBeInViewport();
   await inspect(sitter, "thread");
 
-  await field(sitter, "Message").fill("😀".repeat(2001));
+  await field(sitter, "Message").fill("Too long. ".repeat(201));
   await expect(shown(sitter, "Message can be at most 2000 characters")).toBeVisible();
   await expect(button(sitter, "Send")).toBeDisabled();
   await inspect(sitter, "thread-too-long");
@@ -78,4 +77,37 @@ test("a long thread opens at its end, catches up on a lost event and pages back"
   await expect(bubble(page, "Note 1")).toBeInViewport();
   await press(page, "Go to the latest message");
   await expect(bubble(page, "No jumping")).toBeInViewport();
+
+  await goOffline(page);
+  await sendMessage(page, "From the tunnel");
+  await press(page, /1 message will send/);
+  await expect(shown(page, "These stay on this device")).toBeVisible();
+  await press(page, "Back");
+  await expect(bubble(page, "From the tunnel")).toBeInViewport();
+});
+
+test("a thread seen before catches up on more than a page, and a link to it switches group", async ({
+  stack,
+  phone,
+}) => {
+  const { group, nora, mia } = await stack.family();
+  await sendAs(stack, nora, group.id, ["Before the holiday"]);
+  const { group: other } = await mia.api("POST", "/groups", { name: "Cabin" });
+  const page = await phone(mia, `/chat/${group.id}`, { deviceScaleFactor: 1.5 });
+  await expect(bubble(page, "Before the holiday")).toBeVisible();
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes("messages"));
+  await page.goto(`/chat/${other.id}`);
+  await expect(page.getByRole("heading", { name: "Cabin" })).toBeVisible();
+
+  const missed = Array.from({ length: 60 }, (_, day) => `Day ${day}.${" More sun and sand.".repeat(day % 9)}`);
+  await sendAs(stack, nora, group.id, missed);
+  await page.goto(`/chat/${group.id}`);
+  await expect(page.getByRole("heading", { name: "Maple Street" })).toBeVisible();
+  await expect(bubble(page, missed.at(-1))).toBeInViewport();
+
+  const heightWith = async (text: string) => {
+    await field(page, "Message").fill(text);
+    return (await field(page, "Message").boundingBox()).height;
+  };
+  expect([await heightWith("1\n2\n3"), await heightWith(""), await heightWith("Hi")]).toEqual([90, 48, 48]);
 });

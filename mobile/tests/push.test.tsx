@@ -139,8 +139,8 @@ test("with push, chat alerts start on and their mail off, and each can be change
     ["Messages", true],
   ];
   for (const [name, on] of steps) {
-    await soon(() => expect(isOn(screen.getByRole("switch", { name }))).toBe(!on));
-    await act(async () => fireEvent(screen.getByRole("switch", { name }), "valueChange", on));
+    await soon(() => expect(isOn(screen.getByLabelText(name))).toBe(!on));
+    await act(async () => fireEvent(screen.getByLabelText(name), "valueChange", on));
   }
   const saved = () => bodiesOf("PATCH /me").map(({ notificationToggles }) => notificationToggles.messages);
   await soon(() => expect(saved()).toEqual([true, null, false, null]));

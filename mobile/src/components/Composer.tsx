@@ -66,7 +66,7 @@ export function Composer({ label, sendLabel, schema, onSend }: Props): ReactNode
     void send();
   }
 
-  // A phone's text box grows by itself; a browser's must be told its height, borders included.
+  // A phone's text box grows by itself; a browser's must be told its height.
   const inBrowser = Platform.OS === "web";
   return (
     <Column gap="sm">
@@ -77,20 +77,22 @@ export function Composer({ label, sendLabel, schema, onSend }: Props): ReactNode
         </Words>
       ) : null}
       <Row gap="sm" style={styles.bar}>
-        <TextInput
-          ref={ref}
-          multiline
-          numberOfLines={inBrowser ? 1 : undefined}
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          placeholder={label}
-          placeholderTextColor={colors.soft}
-          value={value}
-          onChangeText={onChange}
-          onKeyPress={sendOnEnter}
-          onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
-          style={[inputStyle(colors, Boolean(error)), styles.box, inBrowser && !blank && { height: textHeight + 2 }]}
-        />
+        <Column grow style={[styles.frame, { borderColor: error ? colors.danger : colors.outline }]}>
+          <TextInput
+            ref={ref}
+            multiline
+            numberOfLines={inBrowser ? 1 : undefined}
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            placeholder={label}
+            placeholderTextColor={colors.soft}
+            value={value}
+            onChangeText={onChange}
+            onKeyPress={sendOnEnter}
+            onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
+            style={[inputStyle(colors, false), styles.box, inBrowser && !blank && { height: textHeight }]}
+          />
+        </Column>
         <Touchable
           label={sendLabel}
           disabled={blank || Boolean(error) || isSubmitting}
@@ -106,6 +108,8 @@ export function Composer({ label, sendLabel, schema, onSend }: Props): ReactNode
 
 const styles = StyleSheet.create({
   bar: { alignItems: "flex-end" },
-  box: { flex: 1, maxHeight: 3 * TARGET, lineHeight: 22, paddingHorizontal: space.lg, borderRadius: corner.xl },
+  // The border stays off the text box, where its width in fractions of a point would upset the measured height.
+  frame: { borderWidth: 1, borderRadius: corner.xl },
+  box: { borderWidth: 0, maxHeight: 3 * TARGET, lineHeight: 22, paddingHorizontal: space.lg, borderRadius: corner.xl },
   send: { alignItems: "center", borderRadius: corner.pill },
 });

@@ -2,12 +2,14 @@ import { NavigationContext, NavigationRouteContext } from "@react-navigation/nat
 import { useQueryClient } from "@tanstack/react-query";
 import { use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ScrollView, useWindowDimensions } from "react-native";
 import { probeServer } from "../api/http";
 import { useNow } from "../hooks/useNow";
 import { useUnsentItems } from "../hooks/useOutbox";
 import { i18n } from "../i18n";
 import { needsAttention, type OutboxItem } from "../offline/outbox/items";
 import { useConnection } from "../stores/connection";
+import { space } from "../theme/scales";
 import { agoLabel } from "../utils/time";
 import { Notice } from "./Notice";
 
@@ -46,6 +48,7 @@ function OfflineNotice({ waiting, review }: OfflineProps): ReactNode {
 export function ConnectionBanner(): ReactNode {
   const { t } = useTranslation("offline");
   const online = useConnection((state) => state.online);
+  const { height } = useWindowDimensions();
   const unsent = useUnsentItems();
   const failed = unsent.filter((item) => (online ? needsAttention(item) : item.status === "refused"));
   // Onboarding has no navigator, and the list of unsent items needs no way to itself.
@@ -54,12 +57,19 @@ export function ConnectionBanner(): ReactNode {
   const review =
     navigation && !onTheList ? { label: t("banner.review"), onPress: () => navigation.navigate("Unsent") } : undefined;
 
+  if (online && !(failed.length > 0 && review)) return null;
   return (
-    <>
+    // Capped, so that large text and a keyboard still leave room for the screen's own content.
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ maxHeight: height / 4 }}
+      contentContainerStyle={{ gap: space.sm }}
+    >
       {!online && <OfflineNotice waiting={unsent.filter((item) => !failed.includes(item))} review={review} />}
       {failed.length > 0 && review && (
         <Notice tone="danger" text={t("banner.failed", { items: countLabel(failed) })} action={review} />
       )}
-    </>
+    </ScrollView>
   );
 }

@@ -13,7 +13,7 @@ interface Props {
   item: OutboxItem;
 }
 
-export function RetryOrDiscard({ item }: Props): ReactNode {
+export function DiscardButton({ item }: Props): ReactNode {
   const { t } = useTranslation("offline");
   const outbox = useOutbox();
 
@@ -22,17 +22,13 @@ export function RetryOrDiscard({ item }: Props): ReactNode {
     if (await ask({ ...question, destructive: true })) await outbox.discard(item);
   }
 
-  return (
-    <ButtonRow>
-      <Button kind="secondary" icon="refresh" label={t("retry")} onPress={() => outbox.retry(item)} />
-      <Button kind="danger" icon="trash-outline" label={t("discard")} onPress={discard} />
-    </ButtonRow>
-  );
+  return <Button kind="danger" icon="trash-outline" label={t("discard")} onPress={discard} />;
 }
 
 /** Goes under an outbox item: "Sending…", or why it was not sent, with Retry and Discard. */
 export function DeliveryMark({ item }: Props): ReactNode {
   const { t } = useTranslation("offline");
+  const outbox = useOutbox();
   if (item.status === "sent") return null;
   if (item.status === "sending") {
     return (
@@ -51,7 +47,10 @@ export function DeliveryMark({ item }: Props): ReactNode {
         lead={t(item.status)}
         text={item.refusal ?? t("stillTrying")}
       />
-      <RetryOrDiscard item={item} />
+      <ButtonRow>
+        <Button kind="secondary" icon="refresh" label={t("retry")} onPress={() => outbox.retry(item)} />
+        <DiscardButton item={item} />
+      </ButtonRow>
     </Column>
   );
 }

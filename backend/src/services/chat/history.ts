@@ -1,8 +1,9 @@
 import { PAGE_SIZE, type Message, type MessagePage } from "@lullakin/contract";
-import { and, desc, eq, lt, sql } from "drizzle-orm";
+import { and, between, desc, eq, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { prepared } from "../../database/statements";
 import { messages, type MessageRow } from "../../models/messages";
+import { threads } from "../../models/threads";
 import { users, type UserRow } from "../../models/users";
 import { presentPerson } from "../account/profile";
 import type { Caller } from "../signIn/sessions";
@@ -20,14 +21,22 @@ export function presentMessage(
   return { ...row, groupId, author: presentPerson(author), sentAt: row.sentAt.toISOString() };
 }
 
+const pageEnd = sql`least(${sql.placeholder("beforeSeq")}::int - 1,
+  (select ${threads.lastSeq} from ${threads} where ${threads.id} = ${sql.placeholder("threadId")}))`;
+
+// Both ends are given, so that a plan kept from a short thread cannot sort the whole of a long one.
 const selectPage = prepared((db) =>
   db
     .select({ message: messages, author: authorColumns })
     .from(messages)
     .innerJoin(users, eq(users.id, messages.authorId))
-    .where(and(eq(messages.threadId, sql.placeholder("threadId")), lt(messages.seq, sql.placeholder("beforeSeq"))))
-    .orderBy(desc(messages.seq))
-    .limit(PAGE_SIZE),
+    .where(
+      and(
+        eq(messages.threadId, sql.placeholder("threadId")),
+        between(messages.seq, sql`${pageEnd} - ${PAGE_SIZE - 1}`, pageEnd),
+      ),
+    )
+    .orderBy(desc(messages.seq)),
 );
 
 export async function listMessages(

@@ -1,5 +1,5 @@
 import type { Thread, ThreadPage } from "@lullakin/contract";
-import { and, desc, eq, ne, sql, type SQL } from "drizzle-orm";
+import { and, eq, ne, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../../context";
 import type { Database } from "../../database/connection";
 import { prepared } from "../../database/statements";
@@ -15,11 +15,15 @@ import { assignmentTimes, childNames, presentAssignmentSubject } from "./subject
 import { countUnread } from "./unread";
 
 const given = sql.placeholder;
+const latestFirst = sql`${threads.lastSentAt} desc, ${threads.id} desc`;
 
 type WrittenThread = Thread & { lastMessage: object };
 type ThreadQuery = (db: Database, values: Record<string, unknown>) => Promise<WrittenThread[]>;
 
 function threadsWhere(condition: SQL | undefined): ThreadQuery {
+  // The page is chosen from the index alone, so that only its rows are joined.
+  const onThePage = sql`${threads.id} = any(array(
+    select ${threads.id} from ${threads} where ${condition} order by ${latestFirst} limit ${PAGE_FETCH}))`;
   const select = prepared((db) =>
     db
       .select({
@@ -36,9 +40,8 @@ function threadsWhere(condition: SQL | undefined): ThreadQuery {
       .innerJoin(users, eq(users.id, messages.authorId))
       .leftJoin(assignments, eq(assignments.id, threads.id))
       .leftJoin(unreadCounts, and(eq(unreadCounts.threadId, threads.id), eq(unreadCounts.userId, given("userId"))))
-      .where(condition)
-      .orderBy(desc(threads.lastSentAt), desc(threads.id))
-      .limit(PAGE_FETCH),
+      .where(onThePage)
+      .orderBy(latestFirst),
   );
   return async (db, values) =>
     (await select(db).execute(values)).map(({ id, groupId, message, author, times, names, unread }) => ({

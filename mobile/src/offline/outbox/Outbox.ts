@@ -67,8 +67,9 @@ export class Outbox {
   }
 
   async discard(record: OutboxRecord): Promise<void> {
-    await this.forget(record);
+    await this.shelf.remove(record.clientId);
     this.flush();
+    await this.handling.cleanUp(record);
   }
 
   /** Tries now, cutting any back-off short. */
@@ -117,16 +118,11 @@ export class Outbox {
       throw fault;
     }
     this.sent.set(clientId, record);
-    await this.forget(record);
+    await this.shelf.remove(clientId);
     void this.handling.relist(record).finally(() => {
       this.sent.delete(clientId);
       this.publish();
     });
-  }
-
-  private async forget(record: OutboxRecord): Promise<void> {
-    await this.shelf.remove(record.clientId);
-    this.failures.delete(record.clientId);
     await this.handling.cleanUp(record);
   }
 

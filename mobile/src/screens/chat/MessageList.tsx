@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode, type RefObject } from "rea
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
 import { Button } from "../../components/Button";
+import { RestWhenCovered } from "../../components/RestWhenCovered";
 import { corner, space } from "../../theme/scales";
 import type { Line } from "./lines";
 import { MessageLine } from "./MessageLine";
@@ -39,7 +40,7 @@ export function MessageList({ ref, lines, header, onNearOldest }: Props): ReactN
   }
 
   return (
-    <>
+    <RestWhenCovered>
       <FlashList
         ref={ref}
         tabIndex={0}
@@ -66,11 +67,11 @@ export function MessageList({ ref, lines, header, onNearOldest }: Props): ReactN
           style={styles.toLatest}
         />
       )}
-    </>
+    </RestWhenCovered>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.lg },
-  toLatest: { position: "absolute", bottom: space.sm, alignSelf: "center", borderRadius: corner.pill },
+  toLatest: { position: "absolute", bottom: space.sm, right: space.lg, borderRadius: corner.pill },
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "../../components/Button";
 import { Card } from "../../components/Card";
-import { DeliveryMark, RetryOrDiscard } from "../../components/DeliveryMark";
+import { DeliveryMark, DiscardButton } from "../../components/DeliveryMark";
 import { IconTile, type IconName } from "../../components/Icon";
 import { Column, Row } from "../../components/Layout";
 import { ListRow } from "../../components/ListRow";
@@ -41,8 +41,14 @@ export function UnsentCard({ item }: { item: OutboxItem }): ReactNode {
         <IconButton label={t("copy")} icon="copy-outline" color="soft" onPress={copy} />
       </Row>
       <Words numberOfLines={8}>{text}</Words>
-      <DeliveryMark item={item} />
-      {!needsAttention(item) && <RetryOrDiscard item={item} />}
+      {needsAttention(item) ? (
+        <DeliveryMark item={item} />
+      ) : (
+        <Row wrap style={{ justifyContent: "space-between" }}>
+          <DeliveryMark item={item} />
+          <DiscardButton item={item} />
+        </Row>
+      )}
     </Card>
   );
 }
