@@ -21,6 +21,12 @@ export async function sittingFamily(world: World) {
   const listIds = async (reader: Actor, query = "") =>
     (await reader.get(`${route}?${query}`).expect(200)).body.assignments.map(({ id }) => id);
 
+  const membershipOf = async (member: Actor) =>
+    (await member.get("/groups")).body.groups.find(({ id }) => id === group.id).membership;
+  const membershipPath = async (member: Actor) => `/memberships/${(await membershipOf(member)).id}`;
+  const pointsOf = async (member: Actor) => (await membershipOf(member)).points;
+  const promote = async (member: Actor) => nora.patch(await membershipPath(member), { role: "guardian" }).expect(200);
+
   /** The names of those whose inbox has this kind of entry about the assignment, once for each entry. */
   async function told({ id }, kind: string) {
     const rows = await world.query(
@@ -31,5 +37,5 @@ export async function sittingFamily(world: World) {
     return rows.map((row) => row.display_name);
   }
 
-  return { ...family, route, draft, post, postFor, show, listIds, told };
+  return { ...family, route, draft, post, postFor, show, listIds, membershipPath, pointsOf, promote, told };
 }

@@ -1,7 +1,7 @@
 import type { Assignment, NotificationKind } from "@lullakin/contract";
 import type { Transaction } from "../../database/transaction";
 import { guardiansIn, roleIn, type Roster } from "../access";
-import { notify } from "../inbox/notify";
+import { notify, notifyEach, type Occurrence } from "../inbox/notify";
 
 /** The poster, or every guardian once the poster is no longer one. */
 export function actingPosters(roster: Roster, { postedBy }: Pick<Assignment, "postedBy">): string[] {
@@ -21,4 +21,15 @@ export function tellAbout(
   actorId: string | null,
 ): Promise<void> {
   return notify(tx, recipients, { kind, groupId, refId: id, actorId });
+}
+
+/** Notifies about any number of one group's assignments in one statement. */
+export function tellAboutEach<Item extends { id: string }>(
+  tx: Transaction,
+  items: Item[],
+  recipientsOf: (item: Item) => string[],
+  occurrence: Omit<Occurrence, "refId">,
+): Promise<void> {
+  const entries = items.flatMap((item) => recipientsOf(item).map((userId) => ({ userId, refId: item.id })));
+  return notifyEach(tx, entries, occurrence);
 }

@@ -18,7 +18,7 @@ import { settleNotifications } from "../inbox/notify";
 import type { Caller } from "../signIn/sessions";
 import { actingPosters, tellAbout } from "./audience";
 import { lockAssignment, refuseOverlap, requireAction, requireSoundTimes } from "./rules";
-import { planReminder } from "./timers";
+import { planExpiry, planReminder } from "./timers";
 import { changeRequestFields } from "./wireFields";
 import { rewrite } from "./writes";
 
@@ -70,7 +70,9 @@ async function applyChange(tx: Transaction, assignment: Assignment, change: Chan
   requireSoundTimes(tx, span, spanOf(assignment));
   const values = { ...span, note: newNote ?? undefined, reminded: newStartAt ? false : undefined };
   await refuseOverlap(rewrite(tx, [assignment.id], values), "CHANGE_OVERLAPS");
-  if (newStartAt) await planReminder(tx, assignment, span.startAt);
+  if (!newStartAt) return;
+  await planReminder(tx, assignment, span.startAt);
+  await planExpiry(tx, assignment, span.startAt);
 }
 
 export async function settleChange(

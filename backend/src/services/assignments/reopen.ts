@@ -4,25 +4,31 @@ import { assignments, type AssignmentRow } from "../../models/assignments";
 import { changeRequests } from "../../models/changeRequests";
 import { guardiansIn, type Roster } from "../access";
 import { signalGroup } from "../broadcast";
-import { actingPosters, tellAbout } from "./audience";
+import { actingPosters, tellAbout, tellAboutEach } from "./audience";
 import { planExpiry } from "./timers";
 import { endHolds } from "./writes";
 
 type Held = Pick<AssignmentRow, "id" | "groupId" | "postedBy" | "startAt" | "endAt">;
 
-/** Opens locked assignments again. One that has started alerts every guardian and stays open until its end. */
+/** Opens one person's locked assignments again, given soonest first. A running one stays open until its end. */
 export async function reopen(tx: Transaction, roster: Roster, takerId: string, held: Held[]): Promise<void> {
   const ids = held.map(({ id }) => id);
   await endHolds(tx, ids, { status: "open", takenBy: null, reopenedLate: lte(assignments.startAt, tx.now) });
-  for (const assignment of held) {
-    if (assignment.startAt <= tx.now) {
-      await planExpiry(tx, assignment, assignment.endAt);
-      await tellAbout(tx, assignment, "assignmentReleasedLate", guardiansIn(roster), takerId);
-    } else {
-      await planExpiry(tx, assignment, assignment.startAt);
-      await tellAbout(tx, assignment, "assignmentReleased", actingPosters(roster, assignment), takerId);
-    }
+
+  const running = held.find(({ startAt }) => startAt <= tx.now);
+  if (running) {
+    await planExpiry(tx, running, running.endAt);
+    await tellAbout(tx, running, "assignmentReleasedLate", guardiansIn(roster), takerId);
   }
+
+  const ahead = held.filter((assignment) => assignment !== running);
+  // Each still has its expiry job, but the soonest one's could run before this commits and find it taken.
+  if (ahead[0]) await planExpiry(tx, ahead[0], ahead[0].startAt);
+  await tellAboutEach(tx, ahead, (each) => actingPosters(roster, each), {
+    kind: "assignmentReleased",
+    groupId: roster.groupId,
+    actorId: takerId,
+  });
 }
 
 /** For someone who is going: reopens what they hold in the group, unless it has ended. Needs the exclusive lock. */
@@ -37,7 +43,8 @@ export async function reopenAssignmentsOf(tx: Transaction, roster: Roster, userI
         eq(assignments.groupId, roster.groupId),
         gt(assignments.endAt, tx.now),
       ),
-    );
+    )
+    .orderBy(assignments.startAt);
   if (held.length > 0) await reopen(tx, roster, userId, held);
   // A sitting that has ended stays theirs, but accepting a change to it could book them again.
   await tx.db

@@ -16,29 +16,35 @@ import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useActiveGroup } from "../../hooks/useGroups";
 import { useAppNavigation } from "../../navigation/routes";
 import { toast } from "../../stores/prompts";
+import { readDay } from "../../utils/calendarDays";
+import { dayStart } from "../../utils/plainDate";
 import { SpanFields, useSpanDraft } from "./SpanFields";
 import { useObstacle } from "./useObstacle";
 
 const formSchema = assignmentDraftSchema.omit({ startAt: true, endAt: true });
 
-function suggestedSpan(): Span {
-  const start = DateTime.now().startOf("hour").plus({ hours: 2 });
+function suggestedSpan(day: string | undefined): Span {
+  const soon = DateTime.now().startOf("hour").plus({ hours: 2 });
+  const wanted = readDay(day);
+  const start = wanted ? DateTime.max(soon, dayStart(wanted).set({ hour: 18 })) : soon;
   return { startAt: start.toJSDate(), endAt: start.plus({ hours: 3 }).toJSDate() };
 }
 
 interface Props {
   /** The one being edited; without it the form posts a new one. */
   assignment?: Assignment;
+  /** The calendar day that a new one is wanted on. */
+  day?: string;
   choices: AssignedChild[];
 }
 
-export function AssignmentForm({ assignment, choices }: Props): ReactNode {
+export function AssignmentForm({ assignment, day, choices }: Props): ReactNode {
   const { t } = useTranslation(["assignments", "common"]);
   const navigation = useAppNavigation();
   const save = useSaveAssignment(useActiveGroup().id, assignment?.id);
   const obstacle = useObstacle("edit", assignment);
   const current = assignment && spanOf(assignment);
-  const times = useSpanDraft(() => current ?? suggestedSpan(), current);
+  const times = useSpanDraft(() => current ?? suggestedSpan(day), current);
   const choiceIds = choices.map(({ id }) => id);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),

@@ -17,12 +17,12 @@ function EditAssignment({ assignment }: { assignment: Assignment }): ReactNode {
   return <AssignmentForm assignment={assignment} choices={[...inGroup, ...unlisted]} />;
 }
 
-function PostAssignment(): ReactNode {
+function PostAssignment({ day }: { day?: string }): ReactNode {
   const { t } = useTranslation("assignments");
   const navigation = useAppNavigation();
   const { id, isGuardian } = useActiveGroup();
   const read = useChildren(id);
-  if (isGuardian && read.data?.length) return <AssignmentForm choices={read.data} />;
+  if (isGuardian && read.data?.length) return <AssignmentForm day={day} choices={read.data} />;
   return (
     <Screen header={<BackHeader title={t("form.newTitle")} />}>
       {isGuardian ? (
@@ -42,8 +42,8 @@ function PostAssignment(): ReactNode {
 
 export function AssignmentFormScreen({ route }: ScreenProps<"AssignmentForm">): ReactNode {
   const { t } = useTranslation("assignments");
-  const id = route.params?.id;
-  if (!id) return <PostAssignment />;
+  const { id, day } = route.params ?? {};
+  if (!id) return <PostAssignment day={day} />;
   return (
     <WithAssignment id={id} title={t("form.editTitle")}>
       {(assignment) => <EditAssignment key={id} assignment={assignment} />}

@@ -34,7 +34,10 @@ function useItsGroup({ id, groupId }: Assignment): void {
   const isElsewhere = useActiveGroup().id !== groupId;
   const isMember = useMyGroups().data?.some((group) => group.id === groupId && group.membership.status === "active");
   useEffect(() => {
-    if (isFocused && isElsewhere && isMember) openGroup(groupId, `/assignments/${id}`);
+    if (!isFocused || !isElsewhere || !isMember) return;
+    // When a link starts the app, this effect runs before the navigators above it are ready.
+    const timer = setTimeout(() => openGroup(groupId, `/assignments/${id}`), 0);
+    return () => clearTimeout(timer);
   }, [isFocused, isElsewhere, isMember, groupId, id]);
 }
 

@@ -26,14 +26,15 @@ export function useActionButtons(assignment: Assignment): ActionButtons {
   const { t } = useTranslation("assignments");
   const navigation = useAppNavigation();
   const viewer = useViewer();
-  const allowed = allowedActions(assignment, viewer, useNow());
+  const now = useNow();
+  const allowed = allowedActions(assignment, viewer, now);
   const { id, postedBy, taker, startAt } = assignment;
   const { mutate, isPending, variables, error } = useAssignmentTransition(id);
 
-  function transitionButton(transition: Transition, label: string, warning?: () => Question): ActionButton {
+  function transitionButton(transition: Transition, label: string, warning?: Question): ActionButton {
     async function onPress(): Promise<void> {
       const choices = { confirmLabel: label, cancelLabel: t("confirm.keep"), destructive: true };
-      if (warning && !(await ask({ ...warning(), ...choices }))) return;
+      if (warning && !(await ask({ ...warning, ...choices }))) return;
       mutate(transition, { onSuccess: () => toast(t(`outcomes.${transition}`)) });
     }
     return { label, onPress, busy: isPending && variables === transition, disabled: isPending };
@@ -45,17 +46,17 @@ export function useActionButtons(assignment: Assignment): ActionButtons {
     done: transitionButton("done", t("actions.done")),
     edit: { label: t("actions.edit"), onPress: () => navigation.navigate("AssignmentForm", { id }) },
     proposeChange: { label: t("actions.proposeChange"), onPress: () => navigation.navigate("ProposeChange", { id }) },
-    release: transitionButton("release", t("actions.release"), () => ({
+    release: transitionButton("release", t("actions.release"), {
       title: t("confirm.releaseTitle"),
-      message: t(Date.now() >= Date.parse(startAt) ? "confirm.releaseLate" : "confirm.release"),
-    })),
-    cancel: transitionButton("cancel", t("actions.cancel"), () => ({
+      message: t(now >= Date.parse(startAt) ? "confirm.releaseLate" : "confirm.release"),
+    }),
+    cancel: transitionButton("cancel", t("actions.cancel"), {
       title: t("confirm.cancelTitle"),
       message:
         taker && taker.id !== viewer.userId
           ? t("confirm.cancelTaken", { name: taker.displayName })
           : t("confirm.cancelOpen"),
-    })),
+    }),
   };
 
   const mainAction = allowed.find((action) => action === "done" || (action === "take" && !isPoster));

@@ -1,0 +1,70 @@
+import { HOUR_MS } from "@lullakin/contract";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { myGroup, openApp, press } from "./support/app";
+
+const leo = { id: "0b0e7d52-5f0c-4c4e-9d53-3a1f6c1f2a10", name: "Leo", birthDate: null, allergies: "Peanuts" };
+
+function sitting(fields = {}) {
+  return {
+    id: "assignment-1",
+    groupId: "group-1",
+    postedBy: "user-sam",
+    poster: { id: "user-sam", displayName: "Sam", photoUrl: null },
+    posterIsGuardian: true,
+    takenBy: null,
+    taker: null,
+    childIds: [leo.id],
+    children: [leo],
+    startAt: new Date(Date.now() + 48 * HOUR_MS).toISOString(),
+    endAt: new Date(Date.now() + 51 * HOUR_MS).toISOString(),
+    note: "",
+    location: null,
+    status: "open",
+    reopenedLate: false,
+    pendingChange: null,
+    ...fields,
+  };
+}
+
+const page = (...assignments) => ({ assignments, nextCursor: null });
+const family = { "GET /groups/group-1/children": { children: [leo] }, "GET /me/assignments": page() };
+
+describe("assignments on a phone", () => {
+  it("suggests the wanted evening, keeps the form through a failed post and retries under the same clientId", async () => {
+    const post = jest
+      .fn(({ body }) => ({ assignment: sitting(body) }))
+      .mockReturnValueOnce({ status: 500, error: { code: "SERVER_FAULT", message: "Something broke" } });
+    const answers = { ...family, "GET /groups/group-1/assignments": page(), "POST /groups/group-1/assignments": post };
+    await openApp({ answers, link: "lullakin://assignment-form?day=2150-06-01" });
+    const note = await screen.findByLabelText("Note (optional)", {}, { timeout: 15_000 });
+    await act(async () => fireEvent.changeText(note, " Bed at eight "));
+    await press("Save");
+    expect(await screen.findByText("Something broke")).toBeVisible();
+    await press("Save");
+
+    expect(await screen.findByText("Posted to the group")).toBeVisible();
+    const [first, second] = post.mock.calls.map(([{ body }]) => body);
+    expect(first).toMatchObject({ childIds: [leo.id], note: "Bed at eight", clientId: expect.any(String) });
+    expect(new Date(first.startAt)).toEqual(new Date(2150, 5, 1, 18));
+    expect(second).toEqual(first);
+  });
+
+  it("opens the detail from the list's copy while its own read fails, and shows a lost take", async () => {
+    const answers = {
+      ...family,
+      "GET /groups": { groups: [myGroup({ role: "babysitter" })] },
+      "GET /groups/group-1/assignments": ({ query }) => (query.view === "open" ? page(sitting()) : page()),
+      "GET /assignments/assignment-1": { status: 500, error: { code: "SERVER_FAULT", message: "Something broke" } },
+      "POST /assignments/assignment-1/take": {
+        status: 409,
+        error: { code: "ALREADY_TAKEN", message: "Already taken" },
+      },
+    };
+    await openApp({ answers });
+    await press(/Leo.*Open$/);
+    expect(screen.getByText("Allergy: Peanuts")).toBeVisible();
+    expect(screen.queryByRole("button", { name: "Cancel assignment" })).toBeNull();
+    await press("Take");
+    expect(await screen.findByText("Already taken")).toBeVisible();
+  });
+});
