@@ -44,6 +44,8 @@ export async function launchServer(parts: Parts, extend?: Extension): Promise<Ru
     context,
     port: (listener.address() as AddressInfo).port,
     async stop() {
+      // A keep-alive connection that never becomes idle would otherwise block close() indefinitely.
+      listener.prependListener("request", (_req, res) => res.setHeader("Connection", "close"));
       await context.io.close();
       await Promise.all([pool.end(), relayPool.end()]);
     },

@@ -1,13 +1,20 @@
 import { Logger, parseCronItems, type RunnerOptions } from "graphile-worker";
 import type { Pool } from "pg";
 import type { Context } from "../context";
+import { unlockStaleJobs } from "../services/schedule";
 import { assignmentJobs } from "./assignments";
 import { inboxJobs } from "./inbox";
 import { ossJobs } from "./oss";
 import { signInJobs } from "./signIn";
 import type { TimedWork } from "./task";
 
-const allWork: TimedWork[] = [...assignmentJobs, ...inboxJobs, ...ossJobs, ...signInJobs];
+const allWork: TimedWork[] = [
+  ...assignmentJobs,
+  ...inboxJobs,
+  ...ossJobs,
+  ...signInJobs,
+  { name: "unlockStaleJobs", repeats: "* * * * *", run: unlockStaleJobs },
+];
 
 async function attempt(context: Context, work: TimedWork, payload: unknown): Promise<void> {
   try {

@@ -1,4 +1,6 @@
+import { MINUTE_MS } from "@lullakin/contract";
 import { sql } from "drizzle-orm";
+import type { Context } from "../context";
 import { prepared } from "../database/statements";
 import type { Transaction } from "../database/transaction";
 
@@ -29,4 +31,13 @@ export async function scheduleJob<Payload>(
   { runAt, key }: Timing,
 ): Promise<void> {
   await addJob(db).execute({ name, payload: JSON.stringify(payload), runAt, key: key ?? null });
+}
+
+const JOB_LOCK_TIMEOUT_MS = 5 * MINUTE_MS;
+
+/** Unlocks the jobs of workers that exceeded JOB_LOCK_TIMEOUT_MS. graphile-worker's own timeout is 4 hours. */
+export async function unlockStaleJobs({ db, clock }: Context): Promise<void> {
+  const lockedBefore = new Date(clock.now().getTime() - JOB_LOCK_TIMEOUT_MS);
+  await db.execute(sql`select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
+    from graphile_worker.jobs where locked_at < ${lockedBefore} having count(*) > 0`);
 }
