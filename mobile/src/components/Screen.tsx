@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { use, type ReactNode } from "react";
+import { use, type ReactNode, type Ref } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AccountContext } from "../hooks/useMe";
@@ -21,20 +21,27 @@ interface Props {
   add?: { label: string; spokenLabel?: string; onPress: PressHandler };
   /** False when the content is a list that scrolls and pads itself. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
-export function Screen({ header, footer, add, scroll = true, children }: Props): ReactNode {
+export function Screen({ header, footer, add, scroll = true, scrollRef, children }: Props): ReactNode {
   const { colors } = useLook();
   const { top, bottom } = useSafeAreaInsets();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = aboveTabBar ? 0 : bottom;
   const signedIn = use(AccountContext) !== null;
 
   return (
     // Android draws edge to edge and no longer resizes the window, so it needs the padding as iOS does.
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.page }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // An open keyboard covers the bottom inset.
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.fill, { backgroundColor: colors.page }]}
+    >
       <ThemeWash />
-      <View style={[styles.fill, { paddingTop: top, paddingBottom: aboveTabBar ? 0 : bottom }]}>
+      <View style={[styles.fill, { paddingTop: top, paddingBottom: bottomInset }]}>
         <View style={styles.bar}>
           {header}
           {signedIn && <ConnectionBanner />}
@@ -43,6 +50,7 @@ export function Screen({ header, footer, add, scroll = true, children }: Props):
           {scroll ? (
             // Focusable, so that a keyboard can scroll a page that holds no control.
             <ScrollView
+              ref={scrollRef}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.content, add && styles.clear]}

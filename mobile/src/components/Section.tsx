@@ -14,7 +14,7 @@ interface Props {
 export function Section({ title, link, children }: Props): ReactNode {
   return (
     <Column gap="md" style={styles.section}>
-      <Row style={styles.heading}>
+      <Row wrap style={styles.heading}>
         <Words size="section" role="heading" aria-level={2}>
           {title}
         </Words>

@@ -17,7 +17,7 @@ export function Words({ size = "body", color = "text", centered, style, ...rest 
     <Text
       style={[
         typeScale[size],
-        { color: colors[color], flexShrink: 1, maxWidth: "100%" },
+        { color: colors[color], flexShrink: 1, minWidth: 0, maxWidth: "100%" },
         centered && { textAlign: "center" },
         style,
       ]}
