@@ -32,7 +32,8 @@ export const joining = {
     message:
       "Join {{name}} on Lullakin, where we plan babysitting.\n\nOpen this link: {{link}}\n\nOr type the code {{code}} in the app. It works until {{day}}, {{clock}}.",
     cardLead: "You’re invited on Lullakin to",
-    cardHint: "Point your phone’s camera here, or type:",
+    cardHint: "Point your phone’s camera here, or type",
+    cardAddress: "at {{host}}",
     replace: "Make a new code",
     replaceTitle: "Make a new code?",
     replaceMessage:
