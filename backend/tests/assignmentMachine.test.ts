@@ -1,4 +1,4 @@
-import { HOUR_MS, allowedActions } from "@lullakin/contract";
+import { HOUR_MS, REFUSALS, allowedActions } from "@lullakin/contract";
 import fc from "fast-check";
 import { sittingFamily } from "./support/sittings";
 import { withWorld } from "./support/world";
@@ -91,6 +91,11 @@ test("any run of actions and waits keeps statuses, takers and points as the rule
           ? actor.post(`${path}/care-logs`, { childId: child.id, type: "sleep" })
           : actor.post(`${path}/${action}`));
         expect(Math.floor(answer.status / 100)).toBe(accepted ? 2 : 4);
+        if (!accepted) {
+          const { code, message } = answer.body.error;
+          expect([403, 409]).toContain(answer.status);
+          expect([answer.status, message]).toEqual(REFUSALS[code]);
+        }
         seen.add(`${action} ${accepted ? "accepted" : "refused"}`);
       }
 

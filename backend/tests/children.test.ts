@@ -92,3 +92,14 @@ it("keeps a removed child on past and running assignments, and takes them off up
   expect(await world.query("select notes from children where id = $1", [child.id])).toEqual([{ notes: null }]);
   await nora.patch(`/children/${child.id}`, { name: "Back" }).expect(404);
 });
+
+it("notifies each taker of only their own cancelled assignment when a child is removed", async () => {
+  const { mia, theo, child, post, postFor, promote, told } = await sittingFamily(world);
+  const assignments = [await postFor(mia, 24), await postFor(theo, 48), await post(72)];
+  await promote(theo);
+
+  await theo.delete(`/children/${child.id}`).expect(204);
+
+  const recipients = await Promise.all(assignments.map((assignment) => told(assignment, "assignmentCancelled")));
+  expect(recipients).toEqual([["Mia", "Nora"], ["Nora"], ["Nora"]]);
+});
