@@ -2,7 +2,9 @@ import { DateTime } from "luxon";
 import { expect, test } from "./support/fixtures";
 import { button, field, goOffline, inspect, press, shown, signInByMail } from "./support/screen";
 
-const evening = (days, hour = 18) => DateTime.now().setZone("Europe/Oslo").plus({ days }).set({ hour }).startOf("hour");
+// Read once, so that a run across midnight computes the same dates throughout.
+const baseTime = DateTime.now().setZone("Europe/Oslo");
+const evening = (days, hour = 18) => baseTime.plus({ days }).set({ hour }).startOf("hour");
 const typed = (time) => time.toFormat("yyyy-MM-dd'T'HH:mm");
 const timeField = (page, label) => page.getByLabel(label, { exact: true });
 
@@ -226,6 +228,8 @@ test("Home leads to the list, which has three views and a filter by child", asyn
   await expect(button(page, /\. Open$/)).toHaveCount(2);
   await inspect(page, "assignments");
   await page.getByRole("radio", { name }).click();
+  await expect(page).toHaveURL(/childId=/);
+  await page.reload();
   await expect(button(page, /\. Open$/)).toHaveCount(1);
   await press(page, /\. Open$/);
   await expect(shown(page, "Allergy: Peanuts")).toBeVisible();
@@ -235,7 +239,7 @@ test("Home leads to the list, which has three views and a filter by child", asyn
   await page.getByRole("tab", { name: "Mine" }).click();
   await expect(button(page, /\. (Open|Taken)$/)).toHaveCount(3);
   await page.getByRole("tab", { name: "Past" }).click();
-  await expect(page).toHaveURL(/view=past/);
+  await expect(page).toHaveURL("/assignments?view=past");
   await page.reload();
   await expect(button(page, /\. (Open|Taken|Expired)$/)).toHaveText([/Expired$/]);
 });

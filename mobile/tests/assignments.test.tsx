@@ -1,6 +1,6 @@
 import { HOUR_MS } from "@lullakin/contract";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { myGroup, openApp, press } from "./support/app";
+import { NORA, myGroup, openApp, press } from "./support/app";
 
 const leo = { id: "0b0e7d52-5f0c-4c4e-9d53-3a1f6c1f2a10", name: "Leo", birthDate: null, allergies: "Peanuts" };
 
@@ -28,6 +28,19 @@ function sitting(fields = {}) {
 
 const page = (...assignments) => ({ assignments, nextCursor: null });
 const family = { "GET /groups/group-1/children": { children: [leo] }, "GET /me/assignments": page() };
+
+function openHomeWithTakenAssignment(fields = {}) {
+  const assignment = sitting({ status: "taken", takenBy: NORA.id, taker: NORA, ...fields });
+  return openApp({
+    answers: {
+      ...family,
+      "GET /groups/group-1/assignments": page(),
+      "GET /me/assignments": page(assignment),
+      "GET /assignments/assignment-1": { assignment },
+      "GET /assignments/assignment-1/care-logs": () => new Promise(() => {}),
+    },
+  });
+}
 
 describe("assignments on a phone", () => {
   it("suggests the wanted evening, keeps the form through a failed post and retries under the same clientId", async () => {
@@ -66,5 +79,28 @@ describe("assignments on a phone", () => {
     expect(screen.queryByRole("button", { name: "Cancel assignment" })).toBeNull();
     await press("Take");
     expect(await screen.findByText("Already taken")).toBeVisible();
+  });
+
+  it("labels a running assignment 'now', whichever day it started", async () => {
+    const startAt = new Date(Date.now() - 23 * HOUR_MS).toISOString();
+    const endAt = new Date(Date.now() + HOUR_MS).toISOString();
+    await openHomeWithTakenAssignment({ startAt, endAt });
+    expect(await screen.findByText("Leo · now")).toBeVisible();
+  });
+
+  it("shows no loading state for the care log of an assignment that has not started", async () => {
+    await openHomeWithTakenAssignment();
+    await press(/Leo.*Yours$/);
+    expect(screen.getByText("Diapers and sleep show here once the assignment starts.")).toBeVisible();
+    expect(screen.queryByLabelText("Loading")).toBeNull();
+  });
+
+  it("offers Withdraw and Accept, but not Reject, on a poster's own proposal", async () => {
+    const pendingChange = { id: "change-1", newStartAt: null, newEndAt: null, newNote: "Bath first" };
+    await openHomeWithTakenAssignment({ postedBy: NORA.id, poster: NORA, pendingChange });
+    await press(/Leo.*Yours$/);
+    expect(screen.getByRole("button", { name: "Withdraw proposal" })).toBeVisible();
+    expect(screen.getByRole("button", { name: "Accept" })).toBeVisible();
+    expect(screen.queryByRole("button", { name: "Reject" })).toBeNull();
   });
 });

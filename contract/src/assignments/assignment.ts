@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { Person } from "../account/user";
-import type { Child } from "../children/child";
+import { MAX_CHILDREN_PER_GROUP, type Child } from "../children/child";
 import { clientId, instant, recordId, type Instant } from "../fields";
 import { MAX_CHARACTERS } from "../limits";
 import { optionalText, typedText } from "../text";
@@ -11,8 +11,6 @@ export type AssignmentStatus = (typeof ASSIGNMENT_STATUSES)[number];
 
 export const ASSIGNMENT_VIEWS = ["open", "mine", "past"] as const;
 export type AssignmentView = (typeof ASSIGNMENT_VIEWS)[number];
-
-const MAX_CHILDREN = 50;
 
 export type AssignedChild = Pick<Child, "id" | "name" | "birthDate" | "allergies">;
 
@@ -48,7 +46,7 @@ export const assignmentDraftSchema = z.object({
   childIds: z
     .array(recordId, "Choose at least one child")
     .min(1, "Choose at least one child")
-    .max(MAX_CHILDREN, `Choose at most ${MAX_CHILDREN} children`)
+    .max(MAX_CHILDREN_PER_GROUP, `Choose at most ${MAX_CHILDREN_PER_GROUP} children`)
     .overwrite((ids) => [...new Set(ids)]),
   startAt: instant("Start"),
   endAt: instant("End"),

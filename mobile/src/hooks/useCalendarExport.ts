@@ -1,10 +1,10 @@
+import { useMutation } from "@tanstack/react-query";
 import { PermissionStatus } from "expo";
 import { useCalendarPermissions } from "expo-calendar";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { getCalendarEntries } from "../api/calendar";
 import { writeToDeviceCalendar } from "../utils/deviceCalendar";
-import { useMutation } from "@tanstack/react-query";
 import type { Action } from "./useAction";
 
 export type ExportOutcome = "written" | "downloaded" | "empty" | "hidden" | "denied";

@@ -10,11 +10,13 @@ export function localTime(moment: Moment): DateTime {
   return DateTime.fromJSDate(new Date(moment)).setLocale(getLocales()[0].languageTag);
 }
 
-/** "18:30" or "6:30 PM". */
+/** "18:30" or "6:30 PM", with a no-break space. */
 export function clockLabel(moment: Moment): string {
   const { uses24hourClock } = getCalendars()[0];
   const hourCycle = uses24hourClock === null ? undefined : uses24hourClock ? "h23" : "h12";
-  return localTime(moment).toLocaleString({ ...DateTime.TIME_SIMPLE, hourCycle });
+  return localTime(moment)
+    .toLocaleString({ ...DateTime.TIME_SIMPLE, hourCycle })
+    .replace(/\s/g, "\u00A0");
 }
 
 /** "3 Jan", with the year if it is another one. */

@@ -7,11 +7,7 @@ import { callOff } from "./callOff";
 import { rewrite } from "./writes";
 
 /** The open or taken assignments of a child that have not started. */
-export function upcomingWithChild(
-  { db, now }: Transaction,
-  groupId: string,
-  childId: string,
-): Promise<AssignmentRow[]> {
+function findUpcomingAssignments({ db, now }: Transaction, groupId: string, childId: string): Promise<AssignmentRow[]> {
   return db
     .select()
     .from(assignments)
@@ -30,7 +26,7 @@ export function upcomingWithChild(
  * child so that it stays readable. Needs the group's exclusive lock.
  */
 export async function dropChildFromUpcoming(tx: Transaction, access: WriteAccess, childId: string): Promise<void> {
-  const upcoming = await upcomingWithChild(tx, access.groupId, childId);
+  const upcoming = await findUpcomingAssignments(tx, access.groupId, childId);
   if (upcoming.length === 0) return;
   const sharedIds = upcoming.filter(({ childIds }) => childIds.length > 1).map(({ id }) => id);
   const emptied = upcoming.filter(({ childIds }) => childIds.length === 1);

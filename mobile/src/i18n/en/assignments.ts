@@ -3,6 +3,7 @@ export const assignments = {
   hours: "{{start}}–{{end}}",
   hoursOvernight: "{{start}}–{{weekday}} {{end}}",
   card: {
+    now: "now",
     yesterday: "yesterday",
     today: "today",
     tomorrow: "tomorrow",
@@ -36,7 +37,6 @@ export const assignments = {
     takenBy: "Taken by {{name}}",
     alreadyTakenBy: "Already taken by {{name}}",
     takenByYou: "Taken by you",
-    note: "Note",
     allergy: "Allergy: {{allergies}}",
     neededNowLead: "Someone is needed now.",
     neededNow: "This assignment lost its sitter after it started. It can be taken until it ends.",

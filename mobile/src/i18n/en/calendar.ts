@@ -3,8 +3,6 @@ export const calendar = {
   title: "Calendar",
   today: "Today",
   goToToday: "Go to today",
-  post: "Post",
-  postSpoken: "Post an assignment",
   month: { name: "Month", previous: "Previous month", next: "Next month" },
   week: { name: "Week", previous: "Previous week", next: "Next week" },
   weekRange: "{{first}} – {{last}}",

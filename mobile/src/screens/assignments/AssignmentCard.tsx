@@ -33,7 +33,8 @@ function DayTile({ moment }: { moment: Instant }): ReactNode {
 }
 
 /** The tile has no month, so anything beyond the coming week gets its date. */
-function whenPhrase(t: TFunction<"assignments">, startAt: Instant, now: number): string {
+function formatRelativeDay(t: TFunction<"assignments">, { status, startAt, endAt }: Assignment, now: number): string {
+  if (status === "taken" && now >= Date.parse(startAt) && now < Date.parse(endAt)) return t("card.now");
   const days = daysFromToday(startAt, now);
   const nearby = (["yesterday", "today", "tomorrow"] as const)[days + 1];
   if (nearby) return t(`card.${nearby}`);
@@ -60,7 +61,7 @@ export function AssignmentCard({ assignment }: { assignment: Assignment }): Reac
   const badge = statusBadge(assignment, me.id, now);
   const phrases = [
     children.map(({ name }) => name).join(", "),
-    whenPhrase(t, startAt, now),
+    formatRelativeDay(t, assignment, now),
     statePhrase(t, assignment, me.id, now),
   ].filter(Boolean);
   const label = [longDateLabel(startAt), hours, ...phrases, badge.label].join(". ");

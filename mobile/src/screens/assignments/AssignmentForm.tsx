@@ -5,10 +5,8 @@ import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
-import { Chip } from "../../components/Choices";
-import { FieldFrame, FormField } from "../../components/Field";
+import { FormField } from "../../components/Field";
 import { BackHeader } from "../../components/Headers";
-import { Row } from "../../components/Layout";
 import { FailureNotice, Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { useSaveAssignment } from "../../hooks/useAssignmentActions";
@@ -18,6 +16,7 @@ import { useAppNavigation } from "../../navigation/routes";
 import { toast } from "../../stores/prompts";
 import { readDay } from "../../utils/calendarDays";
 import { dayStart } from "../../utils/plainDate";
+import { ChildPicker } from "./ChildPicker";
 import { SpanFields, useSpanDraft } from "./SpanFields";
 import { useObstacle } from "./useObstacle";
 
@@ -60,10 +59,6 @@ export function AssignmentForm({ assignment, day, choices }: Props): ReactNode {
   const chosenIds = field.value.filter((id) => choiceIds.includes(id));
   const markSaved = useDiscardGuard(formState.isDirty || times.isDirty);
 
-  function toggle(childId: string): void {
-    field.onChange(chosenIds.includes(childId) ? chosenIds.filter((id) => id !== childId) : [...chosenIds, childId]);
-  }
-
   function onSuccess(): void {
     markSaved();
     toast(t(assignment ? "form.saved" : "form.posted"));
@@ -87,13 +82,13 @@ export function AssignmentForm({ assignment, day, choices }: Props): ReactNode {
   );
   return (
     <Screen header={<BackHeader title={t(assignment ? "form.editTitle" : "form.newTitle")} />} footer={footer}>
-      <FieldFrame label={t("form.children")} error={fieldState.error?.message}>
-        <Row wrap gap="sm" role="group" aria-label={t("form.children")}>
-          {choices.map(({ id, name }) => (
-            <Chip key={id} role="checkbox" label={name} chosen={chosenIds.includes(id)} onPress={() => toggle(id)} />
-          ))}
-        </Row>
-      </FieldFrame>
+      <ChildPicker
+        label={t("form.children")}
+        options={choices}
+        value={chosenIds}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
+      />
       <SpanFields draft={times} />
       <FormField control={control} name="location" label={t("form.location")} placeholder={t("form.locationExample")} />
       <FormField control={control} name="note" label={t("form.note")} placeholder={t("form.noteExample")} multiline />

@@ -53,7 +53,7 @@ export function AssignmentSummary({ assignment }: { assignment: Assignment }): R
       )}
       <Card>
         <Column>
-          <Row wrap gap="xs" style={styles.top}>
+          <Row gap="xs" style={styles.top}>
             <Words size="heading" role="heading" aria-level={2}>
               {hoursLabel(assignment)}
             </Words>
@@ -72,6 +72,7 @@ export function AssignmentSummary({ assignment }: { assignment: Assignment }): R
 }
 
 const styles = StyleSheet.create({
-  top: { justifyContent: "space-between" },
+  // A badge that does not fit goes above the hours, which keeps the hours next to their date.
+  top: { flexWrap: "wrap-reverse", justifyContent: "space-between" },
   fact: { alignItems: "flex-start" },
 });

@@ -1,6 +1,11 @@
-import { ASSIGNMENT_VIEWS, assignmentFilterSchema, type AssignmentView } from "@lullakin/contract";
+import {
+  ASSIGNMENT_VIEWS,
+  assignmentFilterSchema,
+  type AssignmentFilter,
+  type AssignmentView,
+} from "@lullakin/contract";
 import { CommonActions, useRoute } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "../../components/Button";
 import { Chip, Segments } from "../../components/Choices";
@@ -28,13 +33,16 @@ export function AssignmentsScreen(): ReactNode {
   const navigation = useAppNavigation();
   const group = useActiveGroup();
   const postButton = usePostButton();
-  // The view is part of the address, so that Home can link to one and a reload keeps it.
-  const view = assignmentFilterSchema.safeParse(useRoute().params).data?.view ?? "open";
+  // The filter lives in the route params, so that Home can link to a view and a reload keeps it.
+  const { view = "open", childId } = assignmentFilterSchema.safeParse(useRoute().params).data ?? {};
   const children = useChildren(group.id).data ?? [];
-  const [childId, setChildId] = useState<string>();
   const canFilter = children.length > 1;
   const child = children.find(({ id }) => canFilter && id === childId);
   const read = useAssignmentList(group.id, { view, childId: child?.id });
+
+  function updateFilter(filter: AssignmentFilter): void {
+    navigation.dispatch(CommonActions.setParams(filter));
+  }
 
   const calendarButton = group.isGuardian && (
     <IconButton label={t("calendar")} icon="calendar-outline" onPress={() => navigation.navigate("Calendar")} />
@@ -44,13 +52,13 @@ export function AssignmentsScreen(): ReactNode {
       <Segments
         options={ASSIGNMENT_VIEWS.map((value) => ({ value, label: t(`list.views.${value}`) }))}
         value={view}
-        onChange={(chosen) => navigation.dispatch(CommonActions.setParams({ view: chosen }))}
+        onChange={(chosen) => updateFilter({ view: chosen })}
       />
       {canFilter && (
         <Row wrap gap="sm" role="radiogroup" aria-label={t("list.filter")}>
-          <Chip label={t("list.allChildren")} chosen={!child} onPress={() => setChildId(undefined)} />
+          <Chip label={t("list.allChildren")} chosen={!child} onPress={() => updateFilter({ childId: undefined })} />
           {children.map(({ id, name }) => (
-            <Chip key={id} label={name} chosen={id === child?.id} onPress={() => setChildId(id)} />
+            <Chip key={id} label={name} chosen={id === child?.id} onPress={() => updateFilter({ childId: id })} />
           ))}
         </Row>
       )}

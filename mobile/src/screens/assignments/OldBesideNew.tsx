@@ -13,7 +13,7 @@ interface Version {
 function Side({ label, text, tone }: Version & { tone: "soft" | "brand" }): ReactNode {
   const { colors } = useLook();
   return (
-    <Column grow accessible style={[styles.side, { backgroundColor: colors[`${tone}Tint`] }]}>
+    <Column accessible style={[styles.side, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Words size="label" color={tone}>
         {label}
       </Words>
@@ -24,7 +24,7 @@ function Side({ label, text, tone }: Version & { tone: "soft" | "brand" }): Reac
 
 export function OldBesideNew({ before, after }: { before: Version; after: Version }): ReactNode {
   return (
-    <Row gap="sm" style={styles.pair}>
+    <Row wrap gap="sm" style={styles.pair}>
       <Side {...before} tone="soft" />
       <Side {...after} tone="brand" />
     </Row>
@@ -33,5 +33,6 @@ export function OldBesideNew({ before, after }: { before: Version; after: Versio
 
 const styles = StyleSheet.create({
   pair: { alignItems: "stretch" },
-  side: { padding: space.md, borderRadius: corner.md },
+  // Sized by content, so that a long note or a large font scale stacks the two sides.
+  side: { flexGrow: 1, minWidth: "45%", maxWidth: "100%", padding: space.md, borderRadius: corner.md },
 });

@@ -23,6 +23,7 @@ export function PendingChange({ assignment, change }: { assignment: Assignment; 
   const { newStartAt, newEndAt, newNote } = change;
   const proposed = { startAt: newStartAt ?? assignment.startAt, endAt: newEndAt ?? assignment.endAt };
   const isMine = allowed.includes("withdrawChange");
+  const canAnswer = allowed.includes("answerChange");
 
   function answerButton(answer: ChangeAnswer): ReactNode {
     return (
@@ -55,13 +56,12 @@ export function PendingChange({ assignment, change }: { assignment: Assignment; 
           after={{ label: t("change.noteProposed"), text: newNote || t("change.noNote") }}
         />
       )}
-      {allowed.includes("answerChange") && (
+      {(isMine || canAnswer) && (
         <ButtonRow>
-          {answerButton("rejected")}
-          {answerButton("accepted")}
+          {answerButton(isMine ? "withdrawn" : "rejected")}
+          {canAnswer && answerButton("accepted")}
         </ButtonRow>
       )}
-      {isMine && answerButton("withdrawn")}
     </Card>
   );
 }

@@ -11,6 +11,7 @@ import { useNow } from "../../hooks/useNow";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { readDay } from "../../utils/calendarDays";
 import { dayOf } from "../../utils/plainDate";
+import { usePostButton } from "../assignments/usePostButton";
 
 const PERIODS = ["month", "week"] as const;
 
@@ -23,6 +24,7 @@ export function CalendarScreen({ route: { params } }: ScreenProps<"Calendar">): 
   const now = useNow();
   const period = params?.view === "week" ? "week" : "month";
   const chosen = readDay(params?.day) ?? dayOf(now);
+  const postButton = usePostButton(chosen);
 
   if (!isGuardian) {
     return (
@@ -40,14 +42,7 @@ export function CalendarScreen({ route: { params } }: ScreenProps<"Calendar">): 
     />
   );
   return (
-    <Screen
-      header={<BackHeader title={t("title")} accessory={toToday} />}
-      add={{
-        label: t("post"),
-        spokenLabel: t("postSpoken"),
-        onPress: () => navigation.navigate("AssignmentForm", { day: chosen }),
-      }}
-    >
+    <Screen header={<BackHeader title={t("title")} accessory={toToday} />} add={postButton}>
       <Segments
         options={PERIODS.map((value) => ({ value, label: t(`${value}.name`) }))}
         value={period}

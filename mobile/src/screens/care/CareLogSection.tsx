@@ -1,6 +1,7 @@
 import { CARE_TYPES, placeInCareWindow, statusAt, type Assignment, type CareType } from "@lullakin/contract";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { wasUnreachable } from "../../api/failure";
 import { Button, ButtonRow } from "../../components/Button";
 import { Notice } from "../../components/Notice";
@@ -11,6 +12,7 @@ import { useCareLog } from "../../hooks/useCareLog";
 import { useNow } from "../../hooks/useNow";
 import type { Read } from "../../hooks/useRead";
 import { useAppNavigation } from "../../navigation/routes";
+import { space } from "../../theme/scales";
 import { useObstacle } from "../assignments/useObstacle";
 import { CARE_ICONS } from "./careIcons";
 import { CareTimeline } from "./CareTimeline";
@@ -37,6 +39,9 @@ export function CareLogSection({ assignment }: { assignment: Assignment }): Reac
   const [quickType, setQuickType] = useState<CareType | null>(null);
   const canLog = useObstacle("addLog", assignment) === null;
   const link = { label: t("addEntry"), onPress: () => navigation.navigate("CareLog", { id: assignment.id }) };
+  const stage = stageOf(assignment, now);
+  // The "upcoming" text does not depend on the query result, so it needs no loading or error state.
+  const isAwaitingEntries = !read.data && stage !== "upcoming";
 
   return (
     <Section title={t("title")} link={canLog ? link : undefined}>
@@ -49,16 +54,22 @@ export function CareLogSection({ assignment }: { assignment: Assignment }): Reac
               icon={CARE_ICONS[type]}
               label={t(`types.${type}`)}
               onPress={() => setQuickType(type)}
+              style={styles.compactButton}
             />
           ))}
         </ButtonRow>
       )}
       {entries.length > 0 && <CareTimeline entries={entries} now={now} />}
-      {!read.data && <NotLoaded read={read} />}
-      {read.data && entries.length === 0 && (
-        <Words color="soft">{t(`empty.${canLog ? "mine" : stageOf(assignment, now)}`)}</Words>
+      {isAwaitingEntries && <NotLoaded read={read} />}
+      {!isAwaitingEntries && entries.length === 0 && (
+        <Words color="soft">{t(`empty.${canLog ? "mine" : stage}`)}</Words>
       )}
       {quickType && <QuickLogSheet assignment={assignment} type={quickType} onClose={() => setQuickType(null)} />}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  // Fits three buttons in one row at a width of 320 points.
+  compactButton: { gap: space.xs, paddingHorizontal: space.xs },
+});

@@ -50,7 +50,7 @@ function EntryRow({ entry }: { entry: CareEntry | Paired<CareEntry> }): ReactNod
   const isMine = useMe().id === entry.author?.id;
   const { queued } = entry;
   return (
-    <Column gap="xs" role="listitem">
+    <Column role="listitem">
       <Row style={[styles.row, queued && styles.roomForDelete]}>
         <Icon name={CARE_ICONS[entry.type]} size={ICON_SIZE} color="brand" />
         <Row grow wrap gap="xs">

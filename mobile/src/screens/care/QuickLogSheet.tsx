@@ -2,6 +2,7 @@ import { DIAPER_KINDS, type Assignment, type CareType, type DiaperKind } from "@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, ButtonRow } from "../../components/Button";
+import { FieldFrame } from "../../components/Field";
 import { Sheet } from "../../components/Sheet";
 import { useLogCare } from "../../hooks/useCareLog";
 import { useAppNavigation } from "../../navigation/routes";
@@ -36,11 +37,13 @@ export function QuickLogSheet({ assignment, type, onClose }: Props): ReactNode {
     <Sheet title={t(`quick.${type}`)} onClose={onClose}>
       <WhoField assignment={assignment} value={childIds} onChange={setChildIds} />
       {type === "diaper" ? (
-        <ButtonRow>
-          {DIAPER_KINDS.map((kind) => (
-            <Button key={kind} label={t(`diaperKinds.${kind}`)} disabled={disabled} onPress={() => log(kind)} />
-          ))}
-        </ButtonRow>
+        <FieldFrame label={t("form.diaperKind")}>
+          <ButtonRow>
+            {DIAPER_KINDS.map((kind) => (
+              <Button key={kind} label={t(`diaperKinds.${kind}`)} disabled={disabled} onPress={() => log(kind)} />
+            ))}
+          </ButtonRow>
+        </FieldFrame>
       ) : (
         <Button icon={CARE_ICONS[type]} label={t(`quick.now.${type}`)} disabled={disabled} onPress={() => log()} />
       )}

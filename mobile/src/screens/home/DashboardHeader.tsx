@@ -37,5 +37,5 @@ export function DashboardHeader(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: 0, paddingTop: space.sm, marginRight: -space.sm, marginBottom: -space.xs },
-  greeting: { marginBottom: -space.sm },
+  greeting: { marginBottom: -space.xs },
 });
