@@ -1,5 +1,14 @@
 import { expect, test } from "./support/fixtures";
-import { button, field, inspect, press, shown } from "./support/screen";
+import { button, field, inspect, press, shown, signInByMail } from "./support/screen";
+
+async function requestCode(page, stack) {
+  const email = stack.newEmail("Ruth");
+  await press(page, "Sign in");
+  await page.getByLabel("Email").fill(email);
+  await press(page, "Email me a code");
+  await page.waitForURL(/\/api\/auth\/code/);
+  return stack.mailbox.latestCode(email);
+}
 
 test("signing in survives a wrong code, a trip to the mail app and a reload", async ({ phone, stack }) => {
   const page = await phone(null);
@@ -25,6 +34,39 @@ test("signing in survives a wrong code, a trip to the mail app and a reload", as
   await inspect(page, "onboarding");
   expect(page.url()).toBe(`${stack.url}/`);
   expect(page.context().pages()).toHaveLength(1);
+});
+
+test("a reload after a wrong code costs no second try", async ({ phone, stack }) => {
+  const page = await phone(null);
+  const wrongCode = (await requestCode(page, stack)) === "000000" ? "000001" : "000000";
+  for (const expected of ["4 tries left", "3 tries left"]) {
+    await page.getByLabel("6-digit code").fill(wrongCode);
+    await Promise.all([page.waitForEvent("load"), press(page, "Sign in")]);
+    await expect(page.getByRole("alert")).toContainText(expected);
+    await page.reload();
+  }
+});
+
+test("a second tap on Sign in does not submit the single-use code again", async ({ phone, stack }) => {
+  const page = await phone(null);
+  await page.getByLabel("6-digit code").fill(await requestCode(page, stack));
+  const submitCount = await button(page, "Sign in").evaluate((submitButton) => {
+    let count = 0;
+    addEventListener("submit", (event) => event.defaultPrevented || count++);
+    submitButton.click();
+    submitButton.click();
+    return count;
+  });
+  expect(submitCount).toBe(1);
+  await expect(field(page, "Your name")).toBeVisible();
+});
+
+test("Back after signing in stays in the app", async ({ phone, stack }) => {
+  const page = await phone(null);
+  await signInByMail(page, stack, stack.newEmail("Ruth"));
+  await field(page, "Your name").waitFor();
+  await page.goBack();
+  await expect(field(page, "Your name")).toBeVisible();
 });
 
 for (const way of ["Cancel", "Back"]) {

@@ -1,5 +1,7 @@
-import { SECOND_MS, sessionRequestSchema } from "@lullakin/contract";
+import { sessionRequestSchema } from "@lullakin/contract";
+import { FORM_SCRIPT } from "../pages/formScript";
 import { codePage, deadEndPage, describeSetback, emailPage } from "../pages/signIn";
+import { getRetryAfterSeconds } from "../services/attempts";
 import { exchangeGrant } from "../services/signIn/exchange";
 import {
   findSignInRequest,
@@ -22,7 +24,7 @@ import {
   type Authorization,
 } from "./signInForms";
 
-interface Trip {
+interface PendingSignIn {
   ticket: string;
   intent: SignInIntent;
 }
@@ -31,7 +33,7 @@ interface Trip {
 function explain({ context, res }: OpenCall, setback: Setback): string {
   const now = context.clock.now();
   if ("until" in setback) {
-    res.status(429).set("Retry-After", String(Math.ceil((setback.until.getTime() - now.getTime()) / SECOND_MS)));
+    res.status(429).set("Retry-After", String(getRetryAfterSeconds(setback.until, now)));
   } else {
     res.status(setback.reason === "mailFailed" ? 503 : 400);
   }
@@ -46,12 +48,14 @@ function authorizationOrDeadEnd({ context: { settings }, req, res }: OpenCall): 
 }
 
 // The ticket travels in the address, so the page survives a reload and needs no cookie.
-async function tripOrDeadEnd({ context, req, res }: OpenCall): Promise<Trip | undefined> {
+async function findPendingSignIn({ context, req }: OpenCall): Promise<PendingSignIn | undefined> {
   const { ticket } = typedFields.parse(req.query);
   const intent = await findSignInRequest(context.db, ticket);
-  if (!intent)
-    res.status(400).send(deadEndPage("This sign-in is finished or has expired.", context.settings.publicUrl));
   return intent && { ticket, intent };
+}
+
+function sendExpiredPage({ context, res }: OpenCall): void {
+  res.status(400).send(deadEndPage("This sign-in is finished or has expired.", context.settings.publicUrl));
 }
 
 function sendEmailPage({ req, res }: OpenCall, authorization: Authorization, problem?: string): void {
@@ -59,7 +63,7 @@ function sendEmailPage({ req, res }: OpenCall, authorization: Authorization, pro
   res.send(emailPage({ action: authorizeUrl(authorization), cancelUrl: returnUrl(authorization), email, problem }));
 }
 
-function sendCodePage({ req, res }: OpenCall, { ticket, intent }: Trip, problem?: string): void {
+function sendCodePage({ req, res }: OpenCall, { ticket, intent }: PendingSignIn, problem?: string): void {
   res.send(
     codePage({
       action: `/api/auth/code?ticket=${ticket}`,
@@ -72,6 +76,10 @@ function sendCodePage({ req, res }: OpenCall, { ticket, intent }: Trip, problem?
       problem,
     }),
   );
+}
+
+export function sendFormScript({ res }: OpenCall): void {
+  res.type("js").send(FORM_SCRIPT);
 }
 
 export function askForEmail(call: OpenCall): void {
@@ -95,30 +103,32 @@ export async function takeEmail(call: OpenCall): Promise<void> {
 }
 
 export async function askForCode(call: OpenCall): Promise<void> {
-  const trip = await tripOrDeadEnd(call);
-  if (trip) sendCodePage(call, trip);
+  const signIn = await findPendingSignIn(call);
+  if (signIn) return sendCodePage(call, signIn);
+  // The browser's Back button leads here after a finished sign-in.
+  call.res.redirect(303, call.context.settings.publicUrl);
 }
 
 export async function takeCode(call: OpenCall): Promise<void> {
   const { context, req, res } = call;
-  const trip = await tripOrDeadEnd(call);
-  if (!trip) return;
+  const signIn = await findPendingSignIn(call);
+  if (!signIn) return sendExpiredPage(call);
   const code = readMailedCode(typedFields.parse(req.body).code);
   if (!code) {
     res.status(400);
-    return sendCodePage(call, trip, "Type the 6 digits from the email we just sent. An invite code comes later.");
+    return sendCodePage(call, signIn, "Type the 6 digits from the email we just sent. An invite code comes later.");
   }
-  const outcome = await redeemCode(context, trip.ticket, code);
-  if ("reason" in outcome) return sendCodePage(call, trip, explain(call, outcome));
-  res.redirect(303, returnUrl(trip.intent, outcome.grant));
+  const outcome = await redeemCode(context, signIn.ticket, code);
+  if ("reason" in outcome) return sendCodePage(call, signIn, explain(call, outcome));
+  res.redirect(303, returnUrl(signIn.intent, outcome.grant));
 }
 
 export async function resendCode(call: OpenCall): Promise<void> {
-  const trip = await tripOrDeadEnd(call);
-  if (!trip) return;
-  const setback = await mailCode(call.context, trip.ticket, trip.intent, networkOf(call.req));
-  if (setback) return sendCodePage(call, trip, explain(call, setback));
-  call.res.redirect(303, `/api/auth/code?ticket=${trip.ticket}&resent`);
+  const signIn = await findPendingSignIn(call);
+  if (!signIn) return sendExpiredPage(call);
+  const setback = await mailCode(call.context, signIn.ticket, signIn.intent, networkOf(call.req));
+  if (setback) return sendCodePage(call, signIn, explain(call, setback));
+  call.res.redirect(303, `/api/auth/code?ticket=${signIn.ticket}&resent`);
 }
 
 export async function createSession({ context, req, res }: OpenCall): Promise<void> {

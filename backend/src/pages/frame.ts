@@ -1,4 +1,5 @@
 import { html, Markup } from "../utils/html";
+import { FORM_SCRIPT_URL } from "./formScript";
 
 const styles = new Markup(`<style>
 :root { color-scheme: light dark; --page: #F8F7FC; --card: #FFFFFF; --outline: #85839B; --text: #17152B;
@@ -12,7 +13,7 @@ const styles = new Markup(`<style>
 body { background: var(--page); color: var(--text); overflow-wrap: anywhere;
   font: 1.0625rem/1.45 -apple-system, "Segoe UI", Roboto, system-ui, sans-serif; }
 main, form { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px; }
-main { max-width: 440px; margin: auto; padding: 32px 16px; }
+main { max-width: 440px; margin: auto; padding: min(32px, 4vh) 16px; }
 header { display: flex; align-items: center; gap: 12px; margin-bottom: 12px; font-size: 1.375rem; font-weight: 700; }
 h1 { font-size: 1.75rem; line-height: 1.2; }
 p, label { color: var(--soft); }
@@ -20,11 +21,13 @@ strong { color: var(--text); }
 label { margin: 8px 0 -6px; font-size: 0.9375rem; font-weight: 600; }
 input, button, a { min-height: 52px; padding: 13px 16px; border-radius: 12px; font: inherit; }
 input { border: 1px solid var(--outline); background: var(--card); color: inherit; }
-input[aria-invalid="true"] { border-color: var(--bad); }
+input[aria-invalid="true"] { border-color: var(--bad); outline-color: var(--bad); }
 #code { font-size: 1.75rem; font-weight: 700; letter-spacing: 0.25em; text-align: center; }
 button, a { border: 0; background: none; color: var(--brand); font-weight: 600; text-align: center;
   text-decoration: none; cursor: pointer; }
-button:active, a:active { opacity: 0.7; }
+:focus-visible { outline: 2px solid var(--brand); outline-offset: 2px; }
+input:focus-visible { outline-offset: -1px; }
+button:active, a:active, [aria-busy] button { opacity: 0.7; }
 .primary { background: var(--brand); color: var(--on-brand); }
 [role="alert"], [role="status"] { padding: 12px 16px; border-radius: 12px; }
 [role="alert"] { background: var(--bad-tint); color: var(--bad); }
@@ -52,6 +55,7 @@ export function framePage(title: string, content: Markup): string {
           <h1>${title}</h1>
           ${content}
         </main>
+        <script src="${FORM_SCRIPT_URL}"></script>
       </body>
     </html>`.source;
 }

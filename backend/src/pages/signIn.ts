@@ -18,6 +18,7 @@ interface CodePage extends FormPage {
   resent?: boolean;
 }
 
+/** Goes first on the page: with large text, a notice under the field is off screen after the page loads. */
 function problemNotice(problem: string | undefined): Markup {
   return problem ? html`<p id="problem" role="alert">${problem}</p>` : html`<span id="problem" hidden></span>`;
 }
@@ -25,7 +26,8 @@ function problemNotice(problem: string | undefined): Markup {
 export function emailPage({ action, cancelUrl, email, problem }: FormPage): string {
   return framePage(
     "Sign in",
-    html`<p>We’ll email you a 6-digit code. New here? This also makes your account.</p>
+    html`${problemNotice(problem)}
+      <p>We’ll email you a 6-digit code. New here? This also makes your account.</p>
       <form method="post" action="${action}" novalidate>
         <label for="email">Email</label>
         <input
@@ -40,7 +42,6 @@ export function emailPage({ action, cancelUrl, email, problem }: FormPage): stri
           aria-invalid="${String(Boolean(problem))}"
           aria-describedby="problem"
         />
-        ${problemNotice(problem)}
         <button class="primary">Email me a code</button>
       </form>
       <a href="${cancelUrl}">Cancel</a>`,
@@ -59,10 +60,9 @@ export function codePage({
 }: CodePage): string {
   return framePage(
     "Check your email",
-    html`<p>
-        We sent a code to <strong>${email}</strong>. It works for 10 minutes. Not there? Look in your junk folder.
-      </p>
+    html`${problemNotice(problem)}
       ${resent ? html`<p role="status">A new code is on its way. Use the newest one.</p>` : ""}
+      <p>We sent a code to <strong>${email}</strong>. Read it there, then come back here.</p>
       <form method="post" action="${action}" novalidate>
         <label for="code">6-digit code</label>
         <input
@@ -76,9 +76,9 @@ export function codePage({
           aria-invalid="${String(Boolean(problem))}"
           aria-describedby="problem"
         />
-        ${problemNotice(problem)}
         <button class="primary">Sign in</button>
       </form>
+      <p>It works for 10 minutes. Not there? Look in your junk folder.</p>
       <form method="post" action="${resendAction}"><button>Send a new code</button></form>
       <a href="${restartUrl}">Use another email</a>
       <a href="${cancelUrl}">Cancel</a>`,

@@ -12,6 +12,7 @@ export function signInRouter(context: Context): Router {
   }
   return Router()
     .use(dataHeaders, pageHeaders(context.settings))
+    .get("/forms.js", open(signIn.sendFormScript))
     .get("/authorize", open(signIn.askForEmail))
     .post("/authorize", readForm, open(signIn.takeEmail))
     .get("/code", open(signIn.askForCode))

@@ -1,4 +1,4 @@
-import { DAY_MS } from "@lullakin/contract";
+import { DAY_MS, SECOND_MS } from "@lullakin/contract";
 import { and, desc, eq, gt, inArray, lte, sql } from "drizzle-orm";
 import type { Context } from "../context";
 import type { Transaction } from "../database/transaction";
@@ -66,6 +66,10 @@ export async function lockTally(tx: Transaction, subject: string, limits: Limits
 export function latestBar(tallies: Tally[]): Date | null {
   const lifts = Math.max(...tallies.map(({ barredUntil }) => barredUntil?.getTime() ?? 0));
   return lifts > 0 ? new Date(lifts) : null;
+}
+
+export function getRetryAfterSeconds(until: Date, now: Date): number {
+  return Math.ceil((until.getTime() - now.getTime()) / SECOND_MS);
 }
 
 /** Takes back tries that failed through no fault of the person. */

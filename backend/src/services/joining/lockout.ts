@@ -1,9 +1,9 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, type ErrorDetails } from "@lullakin/contract";
+import { DAY_MS, HOUR_MS, MINUTE_MS, type ErrorDetails } from "@lullakin/contract";
 import type { Context } from "../../context";
 import { transact, type Transaction } from "../../database/transaction";
 import { Refusal } from "../../utils/refusal";
 import { lockAccount } from "../access";
-import { latestBar, lockTally, type Limits } from "../attempts";
+import { getRetryAfterSeconds, latestBar, lockTally, type Limits } from "../attempts";
 
 const ACCOUNT_FAILURES: Limits = [
   { tries: 5, withinMs: 10 * MINUTE_MS, pauseMs: 10 * MINUTE_MS },
@@ -19,10 +19,7 @@ export interface Joiner {
 export type CodeFailure = "CODE_NOT_FOUND" | "CODE_EXPIRED";
 
 function describeLock(until: Date, now: Date): ErrorDetails {
-  return {
-    lockedUntil: until.toISOString(),
-    retryAfterSeconds: Math.ceil((until.getTime() - now.getTime()) / SECOND_MS),
-  };
+  return { lockedUntil: until.toISOString(), retryAfterSeconds: getRetryAfterSeconds(until, now) };
 }
 
 /** Judges one try at a code, unless the joiner is locked out, and counts it if it fails. */

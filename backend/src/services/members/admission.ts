@@ -1,11 +1,11 @@
-import { DAY_MS, SECOND_MS, type JoinRequest, type Membership, type Role } from "@lullakin/contract";
+import { DAY_MS, type JoinRequest, type Membership, type Role } from "@lullakin/contract";
 import { onlyRow } from "../../database/statements";
 import type { Transaction } from "../../database/transaction";
 import type { GroupRow } from "../../models/groups";
 import { memberships, type MembershipRow } from "../../models/memberships";
 import { Refusal } from "../../utils/refusal";
 import { guardiansIn, type Roster } from "../access";
-import { lockTally, type Limits } from "../attempts";
+import { getRetryAfterSeconds, lockTally, type Limits } from "../attempts";
 import { notify } from "../inbox/notify";
 import { presentMembership, signalMembership } from "./records";
 
@@ -26,8 +26,7 @@ export function needsApproval({ group, earlier }: Applicant, role: Role): boolea
 async function countArrival(tx: Transaction, { userId, group }: Applicant): Promise<void> {
   const arrivals = await lockTally(tx, `arrival of ${userId} at ${group.id}`, ARRIVALS);
   if (arrivals.barredUntil) {
-    const retryAfterSeconds = Math.ceil((arrivals.barredUntil.getTime() - tx.now.getTime()) / SECOND_MS);
-    throw new Refusal("ASKED_TOO_OFTEN", { retryAfterSeconds });
+    throw new Refusal("ASKED_TOO_OFTEN", { retryAfterSeconds: getRetryAfterSeconds(arrivals.barredUntil, tx.now) });
   }
   await arrivals.add();
 }
