@@ -52,6 +52,13 @@ test("the QR holds the link, with its border, on a light screen, a dark one and 
   }
 });
 
+test("the QR keeps its border in a phone browser at 200% zoom", async ({ phone, stack }) => {
+  const { nora } = await stack.family();
+  const page = await phone(nora, "/invite", { viewport: { width: 195, height: 360 }, deviceScaleFactor: 4 });
+  await expect(page.getByRole("img", { name: /^QR code/ })).toBeInViewport({ ratio: 1 });
+  expect((await decodeQr(await page.screenshot())).borderModules).toBeGreaterThanOrEqual(4);
+});
+
 test("a name full of markup stays text in the shared message and image, and the message pastes back", async ({
   phone,
   stack,

@@ -112,6 +112,34 @@ test("slips cost no try; five wrong codes start a countdown that survives a relo
   await expect(page.getByRole("timer")).toHaveCount(0);
 });
 
+test("after a tap on any box, Backspace deletes the last character", async ({ phone, stack }) => {
+  const page = await phone(await stack.signUp("Ruth"), "/join");
+  await field(page, "Invite code").fill("WMKQ4Z");
+  const firstCharacter = await page.getByText("W", { exact: true }).boundingBox();
+  await page.mouse.click(firstCharacter.x, firstCharacter.y + firstCharacter.height / 2);
+  await page.keyboard.press("Backspace");
+  await expect(field(page, "Invite code")).toHaveValue("WMKQ4");
+});
+
+test("a note is offered only when a guardian will read it", async ({ phone, stack }) => {
+  const { group } = await stack.family();
+  const page = await phone(await stack.signUp("Ruth"), group.inviteUrl);
+  await page.getByRole("radio", { name: "Guardian" }).click();
+  await field(page, /Note to the family/).fill("N".repeat(201));
+  await page.getByRole("radio", { name: "Babysitter" }).click();
+  await expect(field(page, /Note to the family/)).toHaveCount(0);
+  await press(page, "Join group");
+  await expect(button(page, "Maple Street. Switch group")).toBeVisible();
+});
+
+test("a truncated link names the cause and leads to code entry", async ({ phone, stack }) => {
+  const page = await phone(await stack.signUp("Ruth"), "/join/K7M");
+  await expect(shown(page, "An invite code has 6 characters")).toBeVisible();
+  await inspect(page, "link-damaged");
+  await press(page, "Type the code");
+  await expect(field(page, "Invite code")).toBeVisible();
+});
+
 test("offline, Join says that it needs a connection and keeps the code", async ({ phone, stack }) => {
   const { group } = await stack.family();
   const page = await phone(await stack.signUp("Ruth"), "/join");

@@ -18,7 +18,6 @@ export const members = {
     review: "Review",
   },
   request: {
-    detail: "{{email}} · {{ago}}",
     note: "“{{note}}”",
     verified: "Anyone can type a name, but the email address is verified.",
     settledTitle: "Nothing left to answer",

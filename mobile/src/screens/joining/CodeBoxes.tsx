@@ -5,7 +5,8 @@ import { StyleSheet, TextInput, View } from "react-native";
 import { inputStyle } from "../../components/Field";
 import { Row } from "../../components/Layout";
 import { Words } from "../../components/Words";
-import { CONTROL_FONT_SIZE, corner } from "../../theme/scales";
+import { useIsCompact } from "../../hooks/useIsCompact";
+import { CONTROL_FONT_SIZE, corner, space } from "../../theme/scales";
 import { useLook } from "../../theme/useLook";
 
 interface Props {
@@ -22,6 +23,7 @@ interface Props {
 export function CodeBoxes({ text, invalid, onChange, onSubmit }: Props): ReactNode {
   const { t } = useTranslation("joining");
   const { colors } = useLook();
+  const isCompact = useIsCompact();
   const [focused, setFocused] = useState(false);
   const characters = typedCharacters(text);
   const fits = characters.length <= INVITE_CODE_LENGTH;
@@ -30,19 +32,19 @@ export function CodeBoxes({ text, invalid, onChange, onSubmit }: Props): ReactNo
   return (
     <View>
       {fits && (
-        <Row gap="sm" aria-hidden>
-          {Array.from({ length: INVITE_CODE_LENGTH }, (_, place) => {
-            const borderColor = invalid ? colors.danger : place === cursor ? colors.brand : colors.outline;
+        <Row gap={isCompact ? "xs" : "sm"} aria-hidden>
+          {Array.from({ length: INVITE_CODE_LENGTH }, (_, index) => {
+            const borderColor = invalid ? colors.danger : index === cursor ? colors.brand : colors.outline;
             return (
               <View
-                key={place}
+                key={index}
                 style={[
                   styles.box,
-                  { backgroundColor: colors.card, borderColor, borderWidth: place === cursor ? 2 : 1 },
+                  { backgroundColor: colors.card, borderColor, borderWidth: index === cursor ? 2 : 1 },
                 ]}
               >
-                <Words size="title" maxFontSizeMultiplier={1.2}>
-                  {characters[place]}
+                <Words size={isCompact ? "section" : "title"} maxFontSizeMultiplier={isCompact ? 2 : 1.2}>
+                  {characters[index]}
                 </Words>
               </View>
             );
@@ -74,8 +76,12 @@ const styles = StyleSheet.create({
   // iOS gives no touches, and so no paste menu, to a view that is fully transparent.
   overlay: {
     position: "absolute",
-    width: "100%",
     height: "100%",
+    right: 0,
+    // The invisible text is condensed into the screen's margin, so that a tap on any box puts the caret at its end.
+    left: -space.lg,
+    letterSpacing: -0.6 * CONTROL_FONT_SIZE,
+    padding: 0,
     opacity: 0.02,
     color: "transparent",
     fontSize: CONTROL_FONT_SIZE,

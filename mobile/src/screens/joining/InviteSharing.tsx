@@ -2,7 +2,7 @@ import { spacedCode } from "@lullakin/contract";
 import { setStringAsync } from "expo-clipboard";
 import { useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type Svg from "react-native-svg";
 import { Badge } from "../../components/Badge";
 import { Button, ButtonRow } from "../../components/Button";
@@ -10,15 +10,20 @@ import { Card } from "../../components/Card";
 import { Column } from "../../components/Layout";
 import { Words } from "../../components/Words";
 import { toast } from "../../stores/prompts";
-import { corner } from "../../theme/scales";
+import { corner, space } from "../../theme/scales";
 import { sharePng, shareText } from "../../utils/share";
 import type { Invite } from "./invite";
 import { InviteImage } from "./InviteImage";
 import { InviteQr } from "./InviteQr";
 
+const MAX_QR_SIZE = 224;
+/** The screen's padding and the card's, on both sides. */
+const HORIZONTAL_PADDING = 4 * space.lg;
+
 export function InviteSharing({ invite }: { invite: Invite }): ReactNode {
   const { t } = useTranslation("joining");
   const image = useRef<Svg>(null);
+  const qrSize = Math.min(MAX_QR_SIZE, useWindowDimensions().width - HORIZONTAL_PADDING);
   const { code, link, left } = invite;
 
   async function shareMessage(): Promise<void> {
@@ -39,7 +44,7 @@ export function InviteSharing({ invite }: { invite: Invite }): ReactNode {
     <>
       <Card style={styles.card}>
         <View accessible role="img" aria-label={t("invite.qr")} style={styles.qr}>
-          <InviteQr link={link} size={224} />
+          <InviteQr link={link} size={qrSize} />
         </View>
         <View accessible role="img" aria-label={t("invite.spelled", { characters: [...code].join(", ") })}>
           <Words size="title" centered selectable maxFontSizeMultiplier={1.5} style={styles.code}>

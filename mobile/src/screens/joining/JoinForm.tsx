@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { joinRequestSchema, type JoinPreview } from "@lullakin/contract";
+import { joinRequestSchema, type JoinPreview, type JoinRequest } from "@lullakin/contract";
 import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -29,14 +29,14 @@ export function JoinForm({ code, preview }: { code: string; preview: JoinPreview
   const { groupName, invitedBy, memberCount, requireApproval, alreadyAsked } = preview;
   const waits = requireApproval || role === "guardian";
 
-  const submit = handleSubmit((joinRequest) =>
+  function sendJoinRequest(joinRequest: JoinRequest): void {
     join.mutate(joinRequest, {
       onSuccess: ({ groupId }) => {
         markSaved();
         openGroup(groupId);
       },
-    }),
-  );
+    });
+  }
 
   const footer = (
     <>
@@ -50,7 +50,7 @@ export function JoinForm({ code, preview }: { code: string; preview: JoinPreview
             label={t(`preview.${alreadyAsked ? "seeRequest" : waits ? "ask" : "join"}`)}
             busy={join.isPending}
             disabled={lockedMs > 0}
-            onPress={submit}
+            onPress={waits ? handleSubmit(sendJoinRequest) : () => sendJoinRequest({ code, role })}
           />
         </>
       )}
@@ -75,7 +75,17 @@ export function JoinForm({ code, preview }: { code: string; preview: JoinPreview
               />
             ))}
           </Column>
-          <FormField control={control} name="note" label={t("preview.note")} placeholder={t("preview.noteExample")} />
+          {/* Only a request carries a note, so an immediate join offers no field for one. */}
+          {waits && (
+            <FormField
+              control={control}
+              name="note"
+              label={t("preview.note")}
+              hint={t("preview.noteHint")}
+              placeholder={t("preview.noteExample")}
+              multiline
+            />
+          )}
         </>
       )}
     </Screen>

@@ -6,7 +6,7 @@ import { BackHeader } from "../../components/Headers";
 import { IconTile } from "../../components/Icon";
 import { Column } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
-import { Spinner } from "../../components/Placeholders";
+import { Explainer, Spinner } from "../../components/Placeholders";
 import { Screen } from "../../components/Screen";
 import { Words } from "../../components/Words";
 import { useLockedMs, usePreviewJoin } from "../../hooks/useJoin";
@@ -39,30 +39,37 @@ function InviteLookup({ linkedCode }: { linkedCode: string }): ReactNode {
     if (code) lookUp(code);
   }, [code, lookUp]);
 
-  if (code && preview) return <JoinForm code={code} preview={preview} />;
   const header = <BackHeader title={t("enter.title")} />;
-  if (code && !error)
+  const openCodeEntry = (): void => navigation.popTo("Join");
+  if (problem) {
+    const text = t("brokenLink", { problem: t(`problem.${problem}`) });
+    return (
+      <Screen header={header}>
+        <Explainer icon="unlink-outline" tone="warning" title={t("brokenLinkTitle")} text={text}>
+          <Button label={t("typeCode")} onPress={openCodeEntry} />
+        </Explainer>
+      </Screen>
+    );
+  }
+  if (preview) return <JoinForm code={code} preview={preview} />;
+  if (!error) {
     return (
       <Screen header={header}>
         <Spinner />
       </Screen>
     );
+  }
   return (
     <Screen header={header}>
       <Column gap="md" style={{ alignItems: "center", paddingVertical: space.xl }}>
         <IconTile name="mail-open-outline" large />
-        {code ? (
-          <Words size="heading" role="heading" aria-level={2} centered>
-            {t("preview.invite", { code: spacedCode(code) })}
-          </Words>
-        ) : null}
+        <Words size="heading" role="heading" aria-level={2} centered>
+          {t("preview.invite", { code: spacedCode(code) })}
+        </Words>
       </Column>
-      {problem && <Notice tone="danger" lead={t("brokenLink")} text={`${t(`problem.${problem}`)}.`} />}
       <JoinSetback fault={error} lockedMs={lockedMs} />
-      {code && !verdict ? (
-        <Button label={t("common:tryAgain")} disabled={lockedMs > 0} onPress={() => lookUp(code)} />
-      ) : null}
-      <Button kind="secondary" label={t(problem ? "typeCode" : "otherCode")} onPress={() => navigation.popTo("Join")} />
+      {!verdict && <Button label={t("common:tryAgain")} disabled={lockedMs > 0} onPress={() => lookUp(code)} />}
+      <Button kind="secondary" label={t("otherCode")} onPress={openCodeEntry} />
     </Screen>
   );
 }

@@ -7,11 +7,13 @@ import { Button } from "../../components/Button";
 import { ListRow } from "../../components/ListRow";
 import { Sheet } from "../../components/Sheet";
 import { useActiveGroup } from "../../hooks/useGroups";
+import { useIsCompact } from "../../hooks/useIsCompact";
 import { useChangeRole, useRemoveMember } from "../../hooks/useMembers";
 import { ask, toast } from "../../stores/prompts";
 import { shortDateLabel } from "../../utils/time";
 import { lastGuardianAdvice } from "./lastGuardian";
 import { ROLE_TONES, RoleBadge } from "./RoleBadge";
+import { VerifiedEmail } from "./VerifiedEmail";
 
 const NO_BREAK_SPACE = "\u00a0";
 
@@ -27,6 +29,7 @@ export function MemberRow({ member, among }: Props): ReactNode {
   const group = useActiveGroup();
   const roleChange = useChangeRole();
   const removal = useRemoveMember();
+  const isCompact = useIsCompact();
   const [open, setOpen] = useState(false);
   const { id, displayName: name, role } = member;
   const isMe = id === group.membership.id;
@@ -65,7 +68,7 @@ export function MemberRow({ member, among }: Props): ReactNode {
   return (
     <>
       <ListRow
-        leading={avatar}
+        leading={!isCompact && avatar}
         title={title}
         detail={joined}
         trailing={saving ? <Badge label={t("saving")} tone="soft" /> : <RoleBadge role={role} />}
@@ -74,7 +77,8 @@ export function MemberRow({ member, among }: Props): ReactNode {
       />
       {open && group.isGuardian && (
         <Sheet title={title} onClose={() => setOpen(false)}>
-          <ListRow leading={avatar} title={member.email ?? name} detail={joined} trailing={<RoleBadge role={role} />} />
+          <ListRow leading={avatar} title={t(`common:roles.${role}`)} detail={joined} />
+          <VerifiedEmail email={member.email} />
           <Button
             kind="secondary"
             icon="swap-horizontal"

@@ -11,6 +11,7 @@ import { useNow } from "../../hooks/useNow";
 import { space } from "../../theme/scales";
 import { agoLabel } from "../../utils/time";
 import { RoleBadge } from "./RoleBadge";
+import { VerifiedEmail } from "./VerifiedEmail";
 
 interface Props {
   request: Member;
@@ -23,7 +24,7 @@ interface Props {
 export function RequestCard({ request, approving, declining, onApprove, onDecline }: Props): ReactNode {
   const { t } = useTranslation("members");
   const now = useNow();
-  const { displayName: name, email = "", note } = request;
+  const { displayName: name, email, note } = request;
   const otherRole = request.role === "guardian" ? "babysitter" : "guardian";
   const answering = approving || declining;
 
@@ -32,9 +33,10 @@ export function RequestCard({ request, approving, declining, onApprove, onDeclin
       <ListRow
         leading={<Avatar person={request} tone="warning" />}
         title={name}
-        detail={t("request.detail", { email, ago: agoLabel(request.requestedAt, now) })}
+        detail={agoLabel(request.requestedAt, now)}
         trailing={<RoleBadge role={request.role} />}
       />
+      <VerifiedEmail email={email} />
       {note ? <Words>{t("request.note", { note })}</Words> : null}
       <Column gap="xs" style={{ marginBottom: -space.sm }}>
         <ButtonRow>

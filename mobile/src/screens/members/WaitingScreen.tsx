@@ -21,7 +21,7 @@ function PendingRequest({ group }: { group: MyGroup }): ReactNode {
   const when = momentLabel(requestedAt, useNow());
   const getsMail = wantsMail(useMe().notificationToggles, "members");
   return (
-    <Screen header={<GrouplessHeader />} footer={<WithdrawButton group={group} />}>
+    <Screen header={<GrouplessHeader />}>
       <Explainer icon="hourglass-outline" title={t("waiting.title")} text={t("waiting.text")}>
         <Card>
           <ListRow
@@ -36,6 +36,8 @@ function PendingRequest({ group }: { group: MyGroup }): ReactNode {
           />
         </Card>
       </Explainer>
+      {/* Not in the footer: with large text it would cover the explanation and look like the next step. */}
+      <WithdrawButton group={group} />
     </Screen>
   );
 }

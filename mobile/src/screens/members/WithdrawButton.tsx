@@ -3,8 +3,7 @@ import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { useLeaveGroup } from "../../hooks/useMembers";
-import { ask, toast } from "../../stores/prompts";
-import { retractQuestion } from "../../stores/retractQuestion";
+import { ask, retractQuestion, toast } from "../../stores/prompts";
 
 export function WithdrawButton({ group }: { group: MyGroup }): ReactNode {
   const { t } = useTranslation("members");

@@ -4,6 +4,7 @@ import { Icon } from "../../components/Icon";
 import { Column, Row } from "../../components/Layout";
 import { ListRow } from "../../components/ListRow";
 import type { PressHandler } from "../../components/Touchable";
+import { useIsCompact } from "../../hooks/useIsCompact";
 
 interface Props {
   leading: ReactNode;
@@ -14,12 +15,13 @@ interface Props {
 }
 
 /** A setting that opens a screen of its own. */
-export function SettingCard({ spokenLabel, onPress, ...row }: Props): ReactNode {
+export function SettingCard({ leading, spokenLabel, onPress, ...row }: Props): ReactNode {
+  const isCompact = useIsCompact();
   return (
     <Card press={{ label: spokenLabel ?? `${row.title}. ${row.detail}`, onPress }}>
       <Row>
         <Column grow>
-          <ListRow {...row} />
+          <ListRow {...row} leading={!isCompact && leading} />
         </Column>
         <Icon name="chevron-forward" />
       </Row>

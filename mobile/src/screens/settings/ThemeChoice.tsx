@@ -6,6 +6,7 @@ import { Icon } from "../../components/Icon";
 import { Row } from "../../components/Layout";
 import { Touchable, type PressHandler } from "../../components/Touchable";
 import { Words } from "../../components/Words";
+import { useIsCompact } from "../../hooks/useIsCompact";
 import { corner, space } from "../../theme/scales";
 import { THEMES } from "../../theme/themes";
 import { useLook } from "../../theme/useLook";
@@ -21,6 +22,7 @@ interface Props {
 export function ThemeChoice({ themeId, chosen, locked, onPress }: Props): ReactNode {
   const { t } = useTranslation("settings");
   const { colors, isDark } = useLook();
+  const flexBasis = useIsCompact() ? "100%" : "40%";
   const name = t(`themes.names.${themeId}`);
   const mark = chosen ? "checkmark-circle" : "ellipse-outline";
   return (
@@ -29,7 +31,10 @@ export function ThemeChoice({ themeId, chosen, locked, onPress }: Props): ReactN
       label={locked ? t("themes.locked", { name }) : name}
       aria-checked={chosen}
       onPress={onPress}
-      style={[styles.choice, { backgroundColor: colors.card, borderColor: chosen ? colors.brand : colors.hairline }]}
+      style={[
+        styles.choice,
+        { flexBasis, backgroundColor: colors.card, borderColor: chosen ? colors.brand : colors.hairline },
+      ]}
     >
       <ThemeSample look={THEMES[themeId][isDark ? "dark" : "light"]} cards={2} />
       <Row wrap gap="xs" style={styles.caption}>
@@ -41,6 +46,6 @@ export function ThemeChoice({ themeId, chosen, locked, onPress }: Props): ReactN
 }
 
 const styles = StyleSheet.create({
-  choice: { flexGrow: 1, flexBasis: "40%", gap: space.xs, padding: space.sm, borderRadius: corner.lg, borderWidth: 2 },
+  choice: { flexGrow: 1, gap: space.xs, padding: space.sm, borderRadius: corner.lg, borderWidth: 2 },
   caption: { justifyContent: "space-between", padding: space.xs },
 });

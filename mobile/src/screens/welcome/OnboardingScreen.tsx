@@ -52,7 +52,6 @@ export function OnboardingScreen(): ReactNode {
           {t("onboarding.lead")}
         </Words>
       </Column>
-      <ProfilePhotoPicker />
       <FormField
         control={control}
         name="displayName"
@@ -63,7 +62,10 @@ export function OnboardingScreen(): ReactNode {
         onSubmitEditing={() => void finish()}
       />
       <FailureNotice fault={change.error} />
-      <Column style={{ marginTop: space.lg }}>
+      <Column style={{ marginVertical: space.lg }}>
+        <ProfilePhotoPicker />
+      </Column>
+      <Column style={{ marginTop: "auto" }}>
         <Words size="caption" color="soft" centered>
           {t("onboarding.signedInAs", { email: authSubject })}
         </Words>
