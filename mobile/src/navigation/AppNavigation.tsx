@@ -2,18 +2,12 @@ import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AssignmentFormScreen } from "../screens/assignments/AssignmentFormScreen";
-import { ProposeChangeScreen } from "../screens/assignments/ProposeChangeScreen";
-import { CareLogScreen } from "../screens/care/CareLogScreen";
-import { ChildFormScreen } from "../screens/children/ChildFormScreen";
 import { CreateGroupScreen } from "../screens/groups/CreateGroupScreen";
 import { NotificationScreen } from "../screens/inbox/NotificationScreen";
 import { NotificationSettingsScreen } from "../screens/inbox/NotificationSettingsScreen";
-import { InviteScreen } from "../screens/joining/InviteScreen";
 import { JoinPreviewScreen } from "../screens/joining/JoinPreviewScreen";
 import { JoinScreen } from "../screens/joining/JoinScreen";
 import { ScanScreen } from "../screens/joining/ScanScreen";
-import { NewPostScreen } from "../screens/oss/NewPostScreen";
 import { PreferencesScreen } from "../screens/settings/PreferencesScreen";
 import { ProfileScreen } from "../screens/settings/ProfileScreen";
 import { SubscriptionScreen } from "../screens/settings/SubscriptionScreen";
@@ -22,7 +16,15 @@ import { UnsentScreen } from "../screens/unsent/UnsentScreen";
 import { noteArrival, useIntendedPath } from "../stores/intendedPath";
 import { useLook } from "../theme/useLook";
 import { GroupGate } from "./GroupGate";
-import { GroupTabs } from "./GroupTabs";
+import {
+  AssignmentFormScreen,
+  CareLogScreen,
+  ChildFormScreen,
+  GroupTabs,
+  InviteScreen,
+  NewPostScreen,
+  ProposeChangeScreen,
+} from "./lazyGroupScreens";
 import { linking, stateForPath } from "./linking";
 import { rootNavigation, type RootRoutes } from "./routes";
 

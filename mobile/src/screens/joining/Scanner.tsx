@@ -1,15 +1,17 @@
+import { Camera, CameraView } from "expo-camera";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { loadLater } from "../../components/loadLater";
 import { Notice } from "../../components/Notice";
 import { Explainer, Spinner } from "../../components/Placeholders";
 import { Words } from "../../components/Words";
 import { appParts } from "../../parts";
 import { corner } from "../../theme/scales";
-import { Camera, CameraView } from "../../utils/camera";
+import { loadBarcodeDecoder } from "../../utils/barcodeDecoder";
 import { scannedCode } from "./scannedCode";
 
-export function Scanner({ onCode }: { onCode: (code: string) => void }): ReactNode {
+function CameraScanner({ onCode }: { onCode: (code: string) => void }): ReactNode {
   const { t } = useTranslation("joining");
   const [allowed, setAllowed] = useState<boolean>();
   const [sawForeignQr, setSawForeignQr] = useState(false);
@@ -54,6 +56,11 @@ export function Scanner({ onCode }: { onCode: (code: string) => void }): ReactNo
     </>
   );
 }
+
+export const Scanner = loadLater(async () => {
+  await loadBarcodeDecoder();
+  return CameraScanner;
+});
 
 const styles = StyleSheet.create({
   viewfinder: { aspectRatio: 1, borderRadius: corner.xl, overflow: "hidden", backgroundColor: "#000000" },

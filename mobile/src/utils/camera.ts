@@ -1,1 +1,0 @@
-export { Camera, CameraView } from "expo-camera";
