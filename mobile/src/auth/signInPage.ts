@@ -1,5 +1,12 @@
 import { APP_SCHEME } from "@lullakin/contract";
-import type { AuthRequest } from "expo-auth-session";
+import type { AuthRequest, AuthRequestPromptOptions } from "expo-auth-session";
+
+const BROWSER_OPTIONS: AuthRequestPromptOptions = {
+  // Android closes a browser tab that is not in Recents as soon as the user switches to their mail.
+  showInRecents: true,
+  // The page needs none of Safari's cookies, and iOS shows a consent alert before it shares them.
+  preferEphemeralSession: true,
+};
 
 export function returnAddress(): string {
   return `${APP_SCHEME}://auth`;
@@ -7,8 +14,7 @@ export function returnAddress(): string {
 
 /** Resolves to the address that the page sent the person back to, or null if they closed it. */
 export async function visitSignInPage(authRequest: AuthRequest): Promise<string | null> {
-  // Android closes a browser tab that is not in Recents as soon as the person switches to their mail.
-  const result = await authRequest.promptAsync({}, { showInRecents: true });
+  const result = await authRequest.promptAsync({}, BROWSER_OPTIONS);
   return "url" in result ? result.url : null;
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from "react";
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
 import { TextInput, type TextInputProps, type TextStyle } from "react-native";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import type { Palette } from "../theme/palettes";
 import { CONTROL_FONT_SIZE, TARGET, corner, space } from "../theme/scales";
 import { useLook } from "../theme/useLook";
@@ -13,6 +14,15 @@ export interface FieldFrameProps {
   error?: string;
 }
 
+export function FieldError({ message }: { message: string }): ReactNode {
+  useAnnouncement(message);
+  return (
+    <Words size="caption" color="danger" role="alert">
+      {message}
+    </Words>
+  );
+}
+
 /** A label above any input, and its hint or error below. */
 export function FieldFrame({ label, hint, error, children }: FieldFrameProps & { children: ReactNode }): ReactNode {
   return (
@@ -21,11 +31,7 @@ export function FieldFrame({ label, hint, error, children }: FieldFrameProps & {
         {label}
       </Words>
       {children}
-      {error ? (
-        <Words size="caption" color="danger" role="alert">
-          {error}
-        </Words>
-      ) : null}
+      {error ? <FieldError message={error} /> : null}
       {hint && !error ? (
         <Words size="caption" color="soft">
           {hint}
@@ -59,6 +65,8 @@ export function Field({ label, hint, error, style, ...input }: FieldProps): Reac
         aria-label={label}
         aria-invalid={Boolean(error)}
         placeholderTextColor={colors.soft}
+        // iOS scrolls a multiline input clear of the keyboard only if the input itself does not scroll.
+        scrollEnabled={!input.multiline}
         style={[
           inputStyle(colors, Boolean(error)),
           input.multiline && { minHeight: 2 * TARGET, textAlignVertical: "top" },

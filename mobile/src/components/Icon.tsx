@@ -1,6 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useIsCompact } from "../hooks/useIsCompact";
 import type { Palette, Tone } from "../theme/palettes";
 import { corner } from "../theme/scales";
 import { useLook } from "../theme/useLook";
@@ -26,8 +27,11 @@ interface TileProps {
   large?: boolean;
 }
 
+/** Decorative, so it is omitted where large text or a narrow window needs the space. */
 export function IconTile({ name, tone = "brand", large }: TileProps): ReactNode {
   const { colors } = useLook();
+  const isCompact = useIsCompact();
+  if (isCompact) return null;
   const side = large ? 96 : 44;
   return (
     <View

@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
-import { Platform, Pressable, StyleSheet, Switch } from "react-native";
+import { Platform, Pressable, StyleSheet, Switch, useWindowDimensions } from "react-native";
 import { TARGET } from "../theme/scales";
 import { useLook } from "../theme/useLook";
 import { Icon } from "./Icon";
 import { Column, Row } from "./Layout";
 import { Touchable, type PressHandler } from "./Touchable";
 import { Words } from "./Words";
+
+const MIN_TEXT_WIDTH = 110;
 
 interface Props {
   title: string;
@@ -18,11 +20,12 @@ interface Props {
 }
 
 export function ListRow({ title, detail, leading, trailing, onPress, spokenLabel }: Props): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <Row>
       {leading}
       <Row grow wrap gap="xs">
-        <Column style={styles.text}>
+        <Column style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Words size="strong">{title}</Words>
           {detail ? (
             <Words size="caption" color="soft">
@@ -58,7 +61,8 @@ export function ToggleRow({ title, detail, value, onChange }: ToggleProps): Reac
         <ListRow title={title} detail={detail} />
       </Pressable>
       <Switch
-        aria-label={title}
+        // The native Switch ignores aria-label.
+        accessibilityLabel={title}
         value={value}
         onValueChange={onChange}
         trackColor={{ true: colors.brand, false: colors.outline }}
@@ -70,7 +74,7 @@ export function ToggleRow({ title, detail, value, onChange }: ToggleProps): Reac
 }
 
 const styles = StyleSheet.create({
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  text: { flexGrow: 1, flexShrink: 1 },
   toggle: { minHeight: TARGET },
   toggleText: { flex: 1, alignSelf: "stretch", justifyContent: "center" },
   switch: Platform.select({ web: { height: 26 }, default: { alignSelf: "center" } }),

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { explainFailure, wasUnreachable } from "../api/failure";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import type { Tone } from "../theme/palettes";
 import { corner, space } from "../theme/scales";
 import { useLook } from "../theme/useLook";
@@ -20,6 +21,8 @@ interface Props {
 
 export function Notice({ tone, icon = "alert-circle-outline", lead, text, action }: Props): ReactNode {
   const { colors } = useLook();
+  const spokenText = [lead, text, action?.label].filter(Boolean).join(" ");
+  useAnnouncement(action ? undefined : spokenText);
   const style = [styles.notice, { backgroundColor: colors[`${tone}Tint`] }];
   const content = (
     <>
@@ -33,12 +36,12 @@ export function Notice({ tone, icon = "alert-circle-outline", lead, text, action
   );
   if (!action)
     return (
-      <View accessible role="alert" aria-live="polite" style={style}>
+      <View accessible role="alert" style={style}>
         {content}
       </View>
     );
   return (
-    <Touchable label={[lead, text, action.label].filter(Boolean).join(" ")} onPress={action.onPress} style={style}>
+    <Touchable label={spokenText} onPress={action.onPress} style={style}>
       {content}
     </Touchable>
   );

@@ -37,7 +37,15 @@ export function Explainer({ icon, tone, title, text, children }: ExplainerProps)
 export function Spinner(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useLook();
-  return <ActivityIndicator size="large" color={colors.brand} aria-label={t("loading")} style={styles.middle} />;
+  return (
+    <ActivityIndicator
+      size="large"
+      color={colors.brand}
+      accessible
+      accessibilityLabel={t("loading")}
+      style={styles.middle}
+    />
+  );
 }
 
 export function LoadFailure({ fault, onRetry }: { fault: unknown; onRetry: PressHandler }): ReactNode {

@@ -1,9 +1,10 @@
-import type { ReactNode } from "react";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useEffect, type ReactNode } from "react";
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCRIM } from "../theme/palettes";
 import { COLUMN_WIDTH, corner, space } from "../theme/scales";
 import { useLook } from "../theme/useLook";
+import { Overlay } from "./Overlay";
 import { Words } from "./Words";
 
 interface Props {
@@ -12,20 +13,19 @@ interface Props {
   children: ReactNode;
 }
 
-/** A panel over the screen, open for as long as it is drawn. iOS shows one at a time: close it before `ask`. */
+/** A panel over the screen, open for as long as it is drawn. */
 export function Sheet({ title, onClose, children }: Props): ReactNode {
   const { colors } = useLook();
   const { top, bottom } = useSafeAreaInsets();
+  // The keyboard of the form underneath would cover the panel.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onClose}
-      aria-label={title}
-    >
-      <View style={[styles.scrim, { paddingTop: top + space.xxl }]}>
+    <Overlay label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={[styles.scrim, { paddingTop: top + space.xxl }]}
+      >
         <View style={[styles.panel, { backgroundColor: colors.card }]}>
           <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}>
             <Words size="heading" role="heading">
@@ -35,8 +35,8 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
           </ScrollView>
         </View>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      </View>
-    </Modal>
+      </KeyboardAvoidingView>
+    </Overlay>
   );
 }
 

@@ -1,11 +1,18 @@
 import { useEffect, useState } from "react";
+import { AppState } from "react-native";
 
 /** The present, in milliseconds, for text and rules that change as time passes. */
 export function useNow(stepMs: number = 15_000): number {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), stepMs);
-    return () => clearInterval(timer);
+    const updateNow = (): void => setNow(Date.now());
+    const timer = setInterval(updateNow, stepMs);
+    // Timers are suspended in the background, so the value can be hours old on return.
+    const subscription = AppState.addEventListener("change", (state) => state === "active" && updateNow());
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
   }, [stepMs]);
   return now;
 }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ComponentType, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { AssignmentsScreen } from "../screens/assignments/AssignmentsScreen";
 import { ThreadsScreen } from "../screens/chat/ThreadsScreen";
 import { FamilyScreen } from "../screens/family/FamilyScreen";
@@ -24,7 +25,8 @@ export function GroupTabs(): ReactNode {
   const { t } = useTranslation();
   return (
     <Tabs.Navigator
-      backBehavior="fullHistory"
+      // Android's back button returns to Home and then exits; a browser's retraces every step.
+      backBehavior={Platform.OS === "web" ? "fullHistory" : "firstRoute"}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >

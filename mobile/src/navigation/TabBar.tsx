@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { CountDot } from "../components/Badge";
 import { Icon } from "../components/Icon";
 import { Touchable } from "../components/Touchable";
@@ -19,11 +19,15 @@ const TAB_ICONS = {
   FamilyTab: "people",
 } as const;
 
+/** Five labels do not fit in a narrower window, such as a zoomed browser. */
+const MIN_WIDTH_FOR_LABELS = 300;
+
 /** Gives each tab the width of its label, because equal fifths cut "Assignments" short on a small phone. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useLook();
   const unreadMessages = useUnreadMessages();
+  const hasLabels = useWindowDimensions().width >= MIN_WIDTH_FOR_LABELS;
   return (
     <View
       role="tablist"
@@ -50,9 +54,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             style={styles.tab}
           >
             <Icon name={active ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} size={24} color={color} />
-            <Words size="label" color={color} maxFontSizeMultiplier={1.2} style={styles.label}>
-              {label}
-            </Words>
+            {hasLabels && (
+              <Words size="label" color={color} maxFontSizeMultiplier={1.2} style={styles.label}>
+                {label}
+              </Words>
+            )}
             <View style={styles.count}>
               <CountDot count={count} />
             </View>
@@ -65,7 +71,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", borderTopWidth: 1 },
-  tab: { flexGrow: 1, alignItems: "center", paddingVertical: space.sm },
+  tab: { flexGrow: 1, minWidth: 0, alignItems: "center", paddingVertical: space.sm },
   label: { fontSize: 12 },
   count: { position: "absolute", top: 2, left: "54%" },
 });

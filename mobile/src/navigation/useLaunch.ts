@@ -16,7 +16,10 @@ async function receiveLink(url: string): Promise<void> {
 }
 
 async function launch(): Promise<void> {
-  const [url] = await Promise.all([Linking.getInitialURL(), loadStoredSession(), loadIntendedPath()]);
+  await Promise.all([loadStoredSession(), loadIntendedPath()]);
+  // Not getInitialURL: when a link restarts a killed Android process, that returns the task's first intent instead.
+  const url = Linking.getLinkingURL();
+  Linking.clearInitialURL();
   if (url) await receiveLink(url);
   showAddress(useIntendedPath.getState().path ?? "/");
 }

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import axios, { AxiosError } from "axios";
-import { getInitialURL } from "expo-linking";
+import { getLinkingURL } from "expo-linking";
 import { App } from "../../src/App";
 import { writeCredentials } from "../../src/auth/credentials";
 import { mailSignIn } from "../../src/auth/mailSignIn";
@@ -61,7 +61,7 @@ export async function openApp({ user = NORA, link = null, answers = {}, parts = 
   useSessionStore.setState(useSessionStore.getInitialState());
   installParts({ serverUrl: SERVER_URL, signIn: mailSignIn, ...parts });
   if (user) await keepSession({ token: "a-token", user });
-  jest.mocked(getInitialURL).mockResolvedValue(link);
+  jest.mocked(getLinkingURL).mockReturnValue(link);
   render(<App />);
   await act(async () => {});
   return { sent };

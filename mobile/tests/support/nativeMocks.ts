@@ -1,4 +1,14 @@
+import { configure } from "@testing-library/react-native";
 import { NativeModules } from "react-native";
+
+// The first render of the whole app loads most modules, which outlasts the default of one second.
+configure({ asyncUtilTimeout: 15_000 });
+
+// Node has these and Hermes does not.
+for (const name of ["DisplayNames", "ListFormat", "Locale", "PluralRules", "RelativeTimeFormat", "Segmenter"]) {
+  delete Intl[name];
+}
+delete Array.prototype.toSorted;
 
 for (const picker of ["RNCDatePicker", "RNCTimePicker", "RNCMaterialDatePicker", "RNCMaterialTimePicker"]) {
   NativeModules[picker] = { open: jest.fn() };
@@ -40,7 +50,11 @@ jest.mock("expo-localization", () => ({
   getCalendars: () => [{ timeZone: "Europe/Oslo", uses24hourClock: true, firstWeekday: 2 }],
 }));
 
-jest.mock("expo-linking", () => ({ getInitialURL: jest.fn(), addEventListener: () => ({ remove() {} }) }));
+jest.mock("expo-linking", () => ({
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
+  addEventListener: jest.requireActual("react-native").Linking.addEventListener,
+}));
 
 // The real client, except that it never dials.
 jest.mock("socket.io-client", () => ({

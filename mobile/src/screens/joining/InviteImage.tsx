@@ -9,7 +9,7 @@ import type { Invite } from "./invite";
 import { InviteQr } from "./InviteQr";
 
 const WIDTH = 360;
-const HEIGHT = 500;
+const HEIGHT = 524;
 const MIDDLE = WIDTH / 2;
 const QR_SIZE = 280;
 
@@ -49,7 +49,10 @@ export function InviteImage({ invite, ref }: { invite: Invite; ref: Ref<Svg> }):
           <Text x={MIDDLE} y={444} fontSize={42} fontWeight="bold" fill={text}>
             {spacedCode(invite.code)}
           </Text>
-          <Text x={MIDDLE} y={476} fontSize={14} fill={soft}>
+          <Text x={MIDDLE} y={472} fontSize={16} fontWeight="bold" fill={brand}>
+            {t("invite.cardAddress", { host: new URL(invite.link).host })}
+          </Text>
+          <Text x={MIDDLE} y={502} fontSize={14} fill={soft}>
             {t("invite.until", { ...invite })}
           </Text>
         </G>
