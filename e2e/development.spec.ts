@@ -1,7 +1,7 @@
 import { spawnSync } from "node:child_process";
 import { DEV_COMMAND, startDevStack } from "./support/devStack";
 import { expect, test } from "./support/fixtures";
-import { ROOT, freePort } from "./support/processes";
+import { ROOT, findFreePort } from "./support/processes";
 import { button, field, inspect, press, shown } from "./support/screen";
 
 test.describe.configure({ mode: "serial", timeout: 300_000 });
@@ -94,9 +94,9 @@ test("a busy port or an unreachable database gets one line of advice", async () 
     }).stderr;
   expect(run({})).toMatch(/^Port \d+ is busy: .*set PORT.*\n$/);
   const elsewhere = {
-    PORT: await freePort(),
-    APP_PORT: await freePort(),
-    DATABASE_URL: `postgres://127.0.0.1:${await freePort()}/none`,
+    PORT: await findFreePort(),
+    APP_PORT: await findFreePort(),
+    DATABASE_URL: `postgres://127.0.0.1:${await findFreePort()}/none`,
   };
   expect(run(elsewhere)).toMatch(/^Cannot use PostgreSQL .*set DATABASE_URL.*\n$/);
 });

@@ -1,5 +1,5 @@
 import { makeScratchDatabase } from "../../backend/tests/support/scratchDatabase";
-import { freePort, startProcess } from "./processes";
+import { findFreePort, startProcess } from "./processes";
 
 export const DEV_COMMAND = ["--import", "tsx", "dev/server/src/main.ts"];
 
@@ -9,8 +9,8 @@ export async function startDevStack() {
   const env = {
     DATABASE_URL: database.url,
     HOST: "localhost",
-    PORT: String(await freePort()),
-    APP_PORT: String(await freePort()),
+    PORT: String(await findFreePort()),
+    APP_PORT: String(await findFreePort()),
     CI: "1",
   };
   const appUrl = `http://localhost:${env.APP_PORT}`;

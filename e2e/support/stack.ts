@@ -2,7 +2,7 @@ import { Pool } from "pg";
 import { Mailbox } from "../../backend/tests/support/mailbox";
 import { makeScratchDatabase } from "../../backend/tests/support/scratchDatabase";
 import { SignInFlow } from "../../backend/tests/support/signInFlow";
-import { freePort, startProcess } from "./processes";
+import { startServerProcess } from "./processes";
 
 /** The production build on a scratch database and a loopback SMTP server. */
 export class Stack {
@@ -22,20 +22,14 @@ export class Stack {
 
   /** Starts another server process on the same database. */
   async addServer(env = {}) {
-    const port = await freePort();
-    const url = `http://127.0.0.1:${port}`;
-    const settings = {
+    const server = await startServerProcess({
       DATABASE_URL: this.database.url,
       SMTP_URL: this.mailbox.url,
-      MAIL_FROM: "Lullakin <hello@lullakin.example>",
-      PUBLIC_URL: this.url || url,
-      HOST: "127.0.0.1",
-      PORT: String(port),
-      // Lets each made-up person come from a network of their own.
+      ...(this.url && { PUBLIC_URL: this.url }),
+      // Lets each test user set its own X-Forwarded-For address.
       TRUST_PROXY: "1",
       ...env,
-    };
-    const server = Object.assign(await startProcess(["backend/dist/server.js"], settings, `${url}/health`), { url });
+    });
     this.servers.push(server);
     return server;
   }

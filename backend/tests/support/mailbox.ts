@@ -1,3 +1,4 @@
+import type { AddressInfo } from "node:net";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
@@ -18,7 +19,7 @@ export class Mailbox {
   latestCode(address: string) {
     return this.sentTo(address)
       .findLast(({ subject }) => subject.includes("sign-in code"))
-      ?.text.match(/\d{6}/)[0];
+      ?.text.match(/\d{6}/)?.[0];
   }
 
   async start() {
@@ -27,8 +28,9 @@ export class Mailbox {
       disableReverseLookup: true,
       closeTimeout: 100,
       onData: (stream, session, done) => {
-        simpleParser(stream).then(({ subject, text, html }) => {
-          for (const { address } of session.envelope.rcptTo) this.received.push({ to: address, subject, text, html });
+        simpleParser(stream).then(({ subject = "", text = "", html }) => {
+          for (const { address } of session.envelope.rcptTo)
+            this.received.push({ to: address, subject, text, html: html || "" });
           done();
         }, done);
       },
@@ -36,7 +38,7 @@ export class Mailbox {
     // A sender that is killed mid-message resets its connection.
     server.on("error", () => undefined);
     await new Promise((resolve) => server.listen(this.port, "127.0.0.1", resolve));
-    this.port = server.server.address().port;
+    this.port = (server.server.address() as AddressInfo).port;
     this.server = server;
   }
 

@@ -10,7 +10,7 @@ import { launchServer, type RunningServer } from "../../src/launch";
 import { smtpMailer } from "../../src/mail/smtpMailer";
 import { openSession } from "../../src/services/signIn/sessions";
 import { Mailbox } from "./mailbox";
-import { makeScratchDatabase } from "./scratchDatabase";
+import { executeSql, makeScratchDatabase } from "./scratchDatabase";
 
 const ALL_BUT_DATE = [
   "hrtime",
@@ -88,8 +88,9 @@ export class World {
     this.time += ms;
   }
 
-  async start(settings: Partial<Settings>) {
+  async start(settings: Partial<Settings>, initialSql?: string) {
     this.database = await makeScratchDatabase();
+    if (initialSql) await executeSql(this.database.url, initialSql);
     await this.mailbox.start();
     this.url = await this.addServer(settings);
   }
@@ -159,10 +160,10 @@ export class World {
   }
 }
 
-/** One world for the enclosing file or describe block. */
-export function withWorld(settings: Partial<Settings> = {}) {
+/** Starts one World for the enclosing file or describe block. `initialSql` runs before the migrations. */
+export function withWorld(settings: Partial<Settings> = {}, initialSql?: string) {
   const world = new World();
-  beforeAll(() => world.start(settings));
+  beforeAll(() => world.start(settings, initialSql));
   afterAll(() => world.stop());
   return world;
 }
