@@ -1,10 +1,10 @@
 import { once } from "node:events";
-import { createServer } from "node:http";
+import { createServer, type Server } from "node:http";
 import type { AddressInfo } from "node:net";
 import { run } from "graphile-worker";
 import { RateLimiterMemory } from "rate-limiter-flexible";
 import { assembleApp, type Extension } from "./app";
-import type { Context, Parts } from "./context";
+import type { Context, LiveServer, Parts } from "./context";
 import { openPool, wrapConnection } from "./database/connection";
 import { migrateDatabase } from "./database/migrate";
 import { jobRunnerOptions } from "./jobs/runner";
@@ -19,6 +19,19 @@ export interface Stoppable {
 export interface RunningServer extends Stoppable {
   context: Context;
   port: number;
+}
+
+const DRAIN_TIMEOUT_MS = 5000;
+
+/** Stops listening, and gives in-flight requests DRAIN_TIMEOUT_MS to complete. */
+async function drainConnections(listener: Server, io: LiveServer): Promise<void> {
+  // Existing connections must neither be reused nor upgraded to a WebSocket.
+  listener.prependListener("request", (_req, res) => res.setHeader("Connection", "close"));
+  listener.removeAllListeners("upgrade");
+  // close() disables Node's request timeouts, so a stalled client would block it indefinitely.
+  const timer = setTimeout(() => listener.closeAllConnections(), DRAIN_TIMEOUT_MS);
+  await io.close();
+  clearTimeout(timer);
 }
 
 /** Migrates the database, then serves HTTP and sockets. */
@@ -44,9 +57,7 @@ export async function launchServer(parts: Parts, extend?: Extension): Promise<Ru
     context,
     port: (listener.address() as AddressInfo).port,
     async stop() {
-      // A keep-alive connection that never becomes idle would otherwise block close() indefinitely.
-      listener.prependListener("request", (_req, res) => res.setHeader("Connection", "close"));
-      await context.io.close();
+      await drainConnections(listener, context.io);
       await Promise.all([pool.end(), relayPool.end()]);
     },
   };

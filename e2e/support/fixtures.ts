@@ -1,5 +1,6 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from "@playwright/test";
 import { Stack } from "./stack";
+import { buildStorageState } from "./storageState";
 
 type OpenPhone = (
   person: Awaited<ReturnType<Stack["signUp"]>> | null,
@@ -10,13 +11,7 @@ type OpenPhone = (
 // Chromium itself reports every refused or failed request on the console.
 const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
 
-export function signedInStorage(origin: string, { id, token, user }) {
-  const localStorage = [
-    { name: "lullakin/v1/device/credentials", value: JSON.stringify({ userId: id, token }) },
-    { name: `lullakin/v1/account/${id}/profile`, value: JSON.stringify(user) },
-  ];
-  return { cookies: [], origins: [{ origin, localStorage }] };
-}
+export { buildStorageState as signedInStorage };
 
 export const test = base.extend<{ phone: OpenPhone }, { stack: Stack }>({
   stack: [
@@ -37,7 +32,7 @@ export const test = base.extend<{ phone: OpenPhone }, { stack: Stack }>({
       const baseURL = options.baseURL ?? stack.url;
       const context = await browser.newContext({
         baseURL,
-        storageState: person ? signedInStorage(baseURL, person) : undefined,
+        storageState: person ? buildStorageState(baseURL, person) : undefined,
         ...options,
       });
       contexts.push(context);

@@ -16,6 +16,18 @@ export function prepared<Statement>(
   };
 }
 
+/** Like `prepared`, for a query whose table is a parameter. */
+export function preparePerTable<Table extends object, Statement>(
+  build: (db: Database, table: Table) => { prepare(name: string): Statement },
+): (db: Database, table: Table) => Statement {
+  const statementsByTable = new Map<Table, (db: Database) => Statement>();
+  return (db, table) => {
+    const getStatement = statementsByTable.get(table) ?? prepared((connection) => build(connection, table));
+    statementsByTable.set(table, getStatement);
+    return getStatement(db);
+  };
+}
+
 /** The row of a statement that cannot come back empty, such as a plain insert. */
 export function onlyRow<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error("The statement returned no row");

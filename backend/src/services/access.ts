@@ -2,7 +2,7 @@ import type { Role } from "@lullakin/contract";
 import { and, eq, isNull, sql } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import type { Context } from "../context";
-import { prepared } from "../database/statements";
+import { preparePerTable, prepared } from "../database/statements";
 import type { Transaction } from "../database/transaction";
 import { groups } from "../models/groups";
 import { memberships } from "../models/memberships";
@@ -38,6 +38,24 @@ interface DoorOptions {
 
 type GroupTable = PgTable & { id: PgColumn; groupId: PgColumn };
 
+const idParameter = sql.placeholder("id");
+const selectRecord = preparePerTable((db, table: GroupTable) =>
+  db.select().from(table).where(eq(table.id, idParameter)),
+);
+const selectRecordGroupId = preparePerTable((db, table: GroupTable) =>
+  db.select({ groupId: table.groupId }).from(table).where(eq(table.id, idParameter)),
+);
+const selectRecordForUpdate = preparePerTable((db, table: GroupTable) =>
+  db.select().from(table).where(eq(table.id, idParameter)).for("no key update"),
+);
+const selectUserForUpdate = prepared((db) =>
+  db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, idParameter), isNull(users.deletedAt)))
+    .for("no key update"),
+);
+
 function admit(role: Role | undefined, { guardiansOnly }: DoorOptions): Role {
   if (!role) throw new Refusal("NOT_FOUND");
   if (guardiansOnly && role !== "guardian") throw new Refusal("GUARDIANS_ONLY");
@@ -60,17 +78,13 @@ export async function readRecord<Table extends GroupTable>(
   id: string,
   options: DoorOptions = {},
 ): Promise<{ record: Table["$inferSelect"]; access: Access }> {
-  const record = existing(await db.select().from<GroupTable>(table).where(eq(table.id, id)));
+  const record = existing(await selectRecord(db, table).execute({ id }));
   return { record, access: readGroup(caller, String(record.groupId), options) };
 }
 
 /** Makes one person's writes take turns, and keeps them from crossing the deletion of the account. */
 export async function lockAccount({ db }: Transaction, userId: string): Promise<void> {
-  const [user] = await db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.id, userId), isNull(users.deletedAt)))
-    .for("no key update");
+  const [user] = await selectUserForUpdate(db).execute({ id: userId });
   if (!user) throw new Refusal("SIGNED_OUT");
 }
 
@@ -112,10 +126,9 @@ export async function lockRecord<Table extends GroupTable>(
   id: string,
   options: DoorOptions = {},
 ): Promise<{ record: Table["$inferSelect"]; access: WriteAccess }> {
-  const isTheRecord = eq(table.id, id);
-  const owner = existing(await tx.db.select({ groupId: table.groupId }).from<GroupTable>(table).where(isTheRecord));
+  const owner = existing(await selectRecordGroupId(tx.db, table).execute({ id }));
   const access = await lockGroup(tx, userId, String(owner.groupId), options);
-  const record = existing(await tx.db.select().from<GroupTable>(table).where(isTheRecord).for("no key update"));
+  const record = existing(await selectRecordForUpdate(tx.db, table).execute({ id }));
   return { record, access };
 }
 

@@ -37,13 +37,14 @@ export class Mailbox {
     });
     // A sender that is killed mid-message resets its connection.
     server.on("error", () => undefined);
-    await new Promise((resolve) => server.listen(this.port, "127.0.0.1", resolve));
+    await new Promise<void>((resolve) => server.listen(this.port, "127.0.0.1", resolve));
     this.port = (server.server.address() as AddressInfo).port;
     this.server = server;
   }
 
   async stop() {
-    if (this.server) await new Promise((resolve) => this.server.close(resolve));
+    const { server } = this;
+    if (server) await new Promise<void>((resolve) => server.close(resolve));
     this.server = undefined;
   }
 }

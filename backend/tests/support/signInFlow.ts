@@ -1,4 +1,5 @@
 import { createHash, randomBytes } from "node:crypto";
+import type { Mailbox } from "./mailbox";
 
 /** One person's trip through the sign-in pages, as a browser without scripts makes it. */
 export class SignInFlow {
@@ -36,7 +37,7 @@ export class SignInFlow {
 
   async sendEmail(email: string) {
     const answer = await this.visit(this.authorizePath(), new URLSearchParams({ email }));
-    this.codePath = answer.location;
+    this.codePath = answer.location!;
     return answer;
   }
 
@@ -55,8 +56,8 @@ export class SignInFlow {
     return { status, ...JSON.parse(text) };
   }
 
-  async complete(email: string, mailbox) {
+  async complete(email: string, mailbox: Mailbox) {
     await this.sendEmail(email);
-    return this.exchange((await this.sendCode(mailbox.latestCode(email))).location);
+    return this.exchange((await this.sendCode(mailbox.latestCode(email)!)).location!);
   }
 }
