@@ -11,6 +11,7 @@ import { FailureNotice, Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { useSaveAssignment } from "../../hooks/useAssignmentActions";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useErrorScroll } from "../../hooks/useErrorScroll";
 import { useActiveGroup } from "../../hooks/useGroups";
 import { useAppNavigation } from "../../navigation/routes";
 import { toast } from "../../stores/prompts";
@@ -57,6 +58,7 @@ export function AssignmentForm({ assignment, day, choices }: Props): ReactNode {
   const { field, fieldState } = useController({ control, name: "childIds" });
   // A child can be removed from the group while the form is open.
   const chosenIds = field.value.filter((id) => choiceIds.includes(id));
+  const { scrollRef, scrollToErrors } = useErrorScroll();
   const markSaved = useDiscardGuard(formState.isDirty || times.isDirty);
 
   function onSuccess(): void {
@@ -65,8 +67,9 @@ export function AssignmentForm({ assignment, day, choices }: Props): ReactNode {
     navigation.goBack();
   }
 
-  const submit = handleSubmit((values) =>
-    save.mutate({ ...values, ...times.span, childIds: chosenIds }, { onSuccess }),
+  const submit = handleSubmit(
+    (values) => save.mutate({ ...values, ...times.span, childIds: chosenIds }, { onSuccess }),
+    scrollToErrors,
   );
 
   const footer = (
@@ -81,7 +84,11 @@ export function AssignmentForm({ assignment, day, choices }: Props): ReactNode {
     </>
   );
   return (
-    <Screen header={<BackHeader title={t(assignment ? "form.editTitle" : "form.newTitle")} />} footer={footer}>
+    <Screen
+      header={<BackHeader title={t(assignment ? "form.editTitle" : "form.newTitle")} />}
+      footer={footer}
+      scrollRef={scrollRef}
+    >
       <ChildPicker
         label={t("form.children")}
         options={choices}

@@ -20,6 +20,7 @@ import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { useLogCare } from "../../hooks/useCareLog";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useErrorScroll } from "../../hooks/useErrorScroll";
 import { useNow } from "../../hooks/useNow";
 import { useAppNavigation } from "../../navigation/routes";
 import { toast } from "../../stores/prompts";
@@ -66,11 +67,15 @@ export function CareLogForm({ assignment, start }: Props): ReactNode {
   const type = useController({ control, name: "type" }).field;
   const kind = useController({ control, name: "diaperKind" }).field;
   const time = useController({ control, name: "at" }).field;
+  const { scrollRef, scrollToErrors } = useErrorScroll();
   const markSaved = useDiscardGuard(dirtyFields.note === true);
 
   const submit = handleSubmit(async ({ childIds, at, diaperKind, ...entry }) => {
     const message = careTimeFault(assignment, at.getTime(), now);
-    if (message) return setError("at", { message });
+    if (message) {
+      setError("at", { message });
+      return scrollToErrors();
+    }
     await logCare(childIds, {
       ...entry,
       at: at.toISOString(),
@@ -79,10 +84,11 @@ export function CareLogForm({ assignment, start }: Props): ReactNode {
     markSaved();
     toast(t("form.saved"));
     navigation.goBack();
-  });
+  }, scrollToErrors);
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<BackHeader title={t("addEntry")} />}
       footer={
         // Stays busy while the screen slides away, so that a double tap logs once.

@@ -10,6 +10,7 @@ import { FailureNotice } from "../../components/Notice";
 import { PastDateField } from "../../components/PastDateField";
 import { Screen } from "../../components/Screen";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useErrorScroll } from "../../hooks/useErrorScroll";
 import { useNow } from "../../hooks/useNow";
 import { useAppNavigation } from "../../navigation/routes";
 import { toast } from "../../stores/prompts";
@@ -41,6 +42,7 @@ export function ChildForm({ title, stored, saving, onSave, extra }: Props): Reac
   });
   const { dirtyFields, errors } = formState;
   const { value, onChange } = useController({ control, name: "birthDate" }).field;
+  const { scrollRef, scrollToErrors } = useErrorScroll();
   const markSaved = useDiscardGuard(Object.values(dirtyFields).some(Boolean));
 
   function leave(): void {
@@ -56,10 +58,11 @@ export function ChildForm({ title, stored, saving, onSave, extra }: Props): Reac
   const submit = handleSubmit((details) => {
     const edited = Object.entries(details).filter(([field]) => dirtyFields[field as keyof ChildDetails]);
     onSave({ details, changes: Object.fromEntries(edited), onSuccess });
-  });
+  }, scrollToErrors);
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<BackHeader title={title} />}
       footer={
         <>
