@@ -1,6 +1,7 @@
 import { bubble, sendAs, sendMessage } from "./support/chatting";
 import { expect, test } from "./support/fixtures";
 import { button, field, goOffline, inspect, press, shown } from "./support/screen";
+import { waitForCachedQuery } from "./support/storage";
 
 const inHours = (hours: number) => new Date(Date.now() + hours * 3_600_000).toISOString();
 
@@ -95,7 +96,7 @@ test("a thread seen before catches up on more than a page, and a link to it swit
   const { group: other } = await mia.api("POST", "/groups", { name: "Cabin" });
   const page = await phone(mia, `/chat/${group.id}`, { deviceScaleFactor: 1.5 });
   await expect(bubble(page, "Before the holiday")).toBeVisible();
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes("messages"));
+  await waitForCachedQuery(page, ["chat", group.id, "messages", group.id]);
   await page.goto(`/chat/${other.id}`);
   await expect(page.getByRole("heading", { name: "Cabin" })).toBeVisible();
 
@@ -110,4 +111,25 @@ test("a thread seen before catches up on more than a page, and a link to it swit
     return (await field(page, "Message").boundingBox()).height;
   };
   expect([await heightWith("1\n2\n3"), await heightWith(""), await heightWith("Hi")]).toEqual([90, 48, 48]);
+});
+
+test("unread messages in a thread that was never opened can be read offline", async ({ stack, phone }) => {
+  const { group, nora, mia } = await stack.family();
+  await sendAs(stack, nora, group.id, ["The key is under the mat", "Thank you!"]);
+  const page = await phone(mia, "/chat");
+  await waitForCachedQuery(page, ["chat", group.id, "messages", group.id]);
+  await goOffline(page);
+  await press(page, /^Everyone, 2 unread/);
+  await expect(bubble(page, "The key is under the mat")).toBeVisible();
+});
+
+test("closing the tab asks before a typed message is lost", async ({ stack, phone }) => {
+  const { group, mia } = await stack.family();
+  const page = await phone(mia, `/chat/${group.id}`);
+  await field(page, "Message").click();
+  await field(page, "Message").fill("Half a thought");
+  await expect(button(page, "Send")).toBeEnabled();
+  const [dialog] = await Promise.all([page.waitForEvent("dialog"), page.close({ runBeforeUnload: true })]);
+  await dialog.dismiss();
+  await expect(field(page, "Message")).toHaveValue("Half a thought");
 });

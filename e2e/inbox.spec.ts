@@ -1,5 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { button, goOffline, inspect, press, shown, signInByMail } from "./support/screen";
+import { waitForCachedQuery } from "./support/storage";
 
 const DAY_MS = 86_400_000;
 
@@ -19,16 +20,23 @@ async function swipeLeft(page, row) {
   await page.mouse.up();
 }
 
+test("the inbox opens when its swipe chunk cannot be downloaded", async ({ phone, stack }) => {
+  const page = await phone((await stack.family()).mia, "/health");
+  await page.context().route(/motion-|service-worker/, (route) => route.abort());
+  await page.goto("/home/inbox");
+  await expect(shown(page, "Nothing here yet")).toBeVisible();
+  await inspect(page, "inbox-empty");
+});
+
 test("the inbox fills live, and a swipe or a button marks entries read", async ({ phone, stack }) => {
   const family = await stack.family();
   const { group, nora, mia, theo } = family;
   const page = await phone(mia);
   await press(page, "Inbox");
   await expect(shown(page, "Nothing here yet")).toBeVisible();
-  await inspect(page, "inbox-empty");
 
   const { id } = await postAssignment(family, "Bring boots");
-  await postAssignment(family, "Pasta is in the fridge", 3);
+  const { startAt } = await postAssignment(family, "Pasta is in the fridge", 3);
   await mia.api("POST", `/assignments/${id}/take`);
   await nora.api("POST", `/assignments/${id}/cancel`);
   const { post } = await mia.api("POST", `/groups/${group.id}/posts`, { body: "Blanket fort" });
@@ -44,9 +52,8 @@ test("the inbox fills live, and a swipe or a button marks entries read", async (
   await expect(shown(page, "2 unread")).toBeVisible();
   await expect(page).toHaveURL(/\/home\/inbox$/);
 
-  await button(page, /^Unread\. Nora posted/)
-    .first()
-    .click();
+  const weekday = new Date(startAt).toLocaleDateString("en-GB", { weekday: "short", timeZone: "Europe/Oslo" });
+  await press(page, new RegExp(`^Unread. Nora posted an assignment on ${weekday}`));
   await expect(shown(page, "Pasta is in the fridge")).toBeVisible();
   await press(page, "Back");
   await expect(shown(page, "1 unread")).toBeVisible();
@@ -61,6 +68,26 @@ test("the inbox fills live, and a swipe or a button marks entries read", async (
   await page.context().setOffline(false);
   await press(page, "Mark all read");
   await expect(button(page, /^Unread/)).toHaveCount(0);
+});
+
+test("an inbox that was never opened lists its entries offline", async ({ phone, stack }) => {
+  const family = await stack.family();
+  await postAssignment(family, "Bring boots");
+  const page = await phone(family.mia);
+  await waitForCachedQuery(page, ["inbox", null, "all"]);
+  await goOffline(page);
+  await press(page, "Inbox, 1 unread");
+  await expect(button(page, /^Unread\. Nora posted/)).toBeVisible();
+});
+
+test("an entry is displayed as read before the server responds", async ({ phone, stack }) => {
+  const family = await stack.family();
+  await postAssignment(family, "Bring boots");
+  const page = await phone(family.mia, "/home/inbox");
+  await page.getByText("Mark read", { exact: true }).waitFor({ state: "attached" });
+  await page.route("**/notifications/read", () => {});
+  await press(page, /^Mark read: Nora posted/);
+  await expect(button(page, /^Nora posted/)).toBeVisible();
 });
 
 test("an entry opens its item in another group, or says that it is gone", async ({ phone, stack }) => {

@@ -80,8 +80,10 @@ test("a photo post written offline survives a reload and a lost answer, and arri
   await expect.poll(() => postsIn(group, mia)).toHaveLength(1);
   expect(await queuedPhotoCount(page)).toBe(1);
 
+  // The app is closed first, so that the next start is the one that delivers the post.
+  await page.goto("about:blank");
   await page.unrouteAll({ behavior: "ignoreErrors" });
-  await page.reload();
+  await page.goto("/oss");
   await expect.poll(() => queuedPhotoCount(page)).toBe(0);
   await expect(picture(page, "Photo shared by Mia")).toHaveJSProperty("naturalWidth", 900);
   expect(await postsIn(group, mia)).toHaveLength(1);
@@ -194,4 +196,42 @@ test("a long feed keeps its place and loads no more pages while a post covers it
   await press(page, "Share post");
   await expect(button(page, /Just in$/)).toBeInViewport();
   expect(laterPages).toEqual([]);
+});
+
+test("a post refused after removal from the group keeps its photo until it is discarded", async ({ phone, stack }) => {
+  const { nora, mia } = await stack.family();
+  const page = await phone(mia, "/new-post");
+  await choosePhoto(page, "Add a photo", drawing(900, 600).jpeg().toBuffer());
+  await expect(picture(page, "Your photo")).toBeVisible();
+  await goOffline(page);
+  await press(page, "Share post");
+  await press(page, /1 post will send/);
+  const [{ membership }] = (await mia.api("GET", "/groups")).groups;
+  await nora.api("DELETE", `/memberships/${membership.id}`);
+
+  await page.context().setOffline(false);
+  await press(page, "OK");
+  await expect(shown(page, "You’re no longer in this group")).toBeVisible();
+  await expect(picture(page, "Your photo")).toHaveJSProperty("naturalWidth", 900);
+  await inspect(page, "unsent-photo");
+  await press(page, "Discard");
+  await press(page.getByRole("dialog"), "Discard");
+  await expect.poll(() => queuedPhotoCount(page)).toBe(0);
+});
+
+test("a photo whose download failed is downloaded again", async ({ phone, stack }) => {
+  const { group, nora, mia } = await stack.family();
+  const form = new FormData();
+  form.append("photo", new Blob([await drawing(900, 600).jpeg().toBuffer()]));
+  const { photoUrl } = await nora.api("POST", "/photos", form);
+  const page = await phone(mia, "/health");
+  await page.clock.install();
+  await page.route(`**${photoUrl}`, (route) => route.abort());
+  await nora.api("POST", `/groups/${group.id}/posts`, { photoUrl });
+  await page.goto("/oss");
+  await expect(shown(page, "This photo didn’t load")).toBeVisible();
+
+  await page.unrouteAll();
+  await page.clock.fastForward(20_000);
+  await expect(picture(page, "Photo shared by Nora")).toHaveJSProperty("naturalWidth", 900);
 });

@@ -1,4 +1,3 @@
-/* global caches */
 const { generateSW } = require("workbox-build");
 
 // Runs in the worker. Pages come from the server while it answers, so a new release shows on the next load.
@@ -10,6 +9,8 @@ async function openPage({ request }) {
 generateSW({
   globDirectory: "dist/web",
   globPatterns: ["**/*.{html,js,css,ttf,png,ico}"],
+  // Crash reports need a connection, and most servers set no DSN.
+  globIgnores: ["**/sentry-*.js"],
   swDest: "dist/web/service-worker.js",
   maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
   dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,

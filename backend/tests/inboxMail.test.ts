@@ -99,6 +99,21 @@ test("the last mail tells how things stand, however often a sitter changes their
   expect(verbs).toEqual(["took", "released", "took", "released", "released", "took"]);
 });
 
+test("a proposed change is mailed only while it is pending", async () => {
+  const { nora, mia, theo, postAssignment } = await quietFamily(world);
+  async function proposeChange(sitter) {
+    const path = `/assignments/${(await postAssignment()).id}`;
+    await sitter.post(`${path}/take`).expect(200);
+    await sitter.post(`${path}/change-requests`, { newNote: "I will bring dinner" }).expect(201);
+    return path;
+  }
+  await proposeChange(theo);
+  await mia.post(`${await proposeChange(mia)}/release`).expect(200);
+  await wait(world);
+  const proposals = subjectsFor(nora).filter((subject) => subject.includes("proposed"));
+  expect(proposals).toEqual([expect.stringContaining("Theo proposed")]);
+});
+
 test("someone removed is mailed only that, and a deleted account nothing", async () => {
   const { mia, theo, postAssignment, remove } = await quietFamily(world);
   await postAssignment();

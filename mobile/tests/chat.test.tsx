@@ -32,7 +32,8 @@ async function openThread(messages) {
 
 describe("a thread on a phone", () => {
   it("shows why a message was refused, retries it under the same clientId and keeps it in view throughout", async () => {
-    const { sends, hear } = await openThread([message(1, "All well?")]);
+    const storedMessages = [message(1, "All well?")];
+    const { sends, hear } = await openThread(storedMessages);
     await act(async () => fireEvent.changeText(screen.getByLabelText("Message"), " Yes \n"));
     await press("Send");
     await screen.findByText("Sending…");
@@ -43,9 +44,10 @@ describe("a thread on a phone", () => {
     await press("Retry");
     expect(sends()).toEqual(Array(2).fill({ clientId, threadId: thread.id, body: "Yes" }));
 
+    storedMessages.unshift(message(2, "Yes", NORA, clientId));
     await hear("message:ack", { clientId, id: "message-2" });
     expect([screen.queryByText("Sending…"), screen.getAllByText("Yes").length]).toEqual([null, 1]);
-    await hear("message:new", message(2, "Yes", NORA, clientId));
+    await hear("message:new", storedMessages[0]);
     await waitFor(() => expect(screen.getAllByText(clockLabel(SENT_AT))).toHaveLength(2));
     expect(screen.getAllByText("Yes")).toHaveLength(1);
   });

@@ -120,6 +120,21 @@ describe("the outbox", () => {
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });
 
+  it("resumes a clean-up that a restart interrupted, without sending the item again", async () => {
+    const deliver = jest.fn(async () => {});
+    const interruptedOutbox = startOutbox({ deliver, cleanUp: () => new Promise(() => {}) });
+    await write(interruptedOutbox, "delivered");
+    await pass();
+    interruptedOutbox.stop();
+
+    const cleanUp = jest.fn();
+    startOutbox({ deliver, cleanUp });
+    await pass();
+    expect(deliver).toHaveBeenCalledTimes(1);
+    expect(cleanUp).toHaveBeenCalledTimes(1);
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
   it("keeps saying “sending” for as long as the phone is offline", async () => {
     useConnection.setState({ online: false });
     const outbox = startOutbox({ deliver: () => Promise.reject(failure()) });

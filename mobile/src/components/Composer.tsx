@@ -7,12 +7,11 @@ import { useDiscardGuard } from "../hooks/useDiscardGuard";
 import { TARGET, corner, space } from "../theme/scales";
 import { useLook } from "../theme/useLook";
 import { isSendKey } from "../utils/sendKey";
-import { inputStyle } from "./Field";
+import { FieldError, inputStyle } from "./Field";
 import { Icon } from "./Icon";
 import { Column, Row } from "./Layout";
 import { FailureNotice } from "./Notice";
 import { Touchable } from "./Touchable";
-import { Words } from "./Words";
 
 type Draft = { body: string };
 
@@ -71,11 +70,7 @@ export function Composer({ label, sendLabel, schema, onSend }: Props): ReactNode
   return (
     <Column gap="sm">
       <FailureNotice fault={fault} />
-      {error ? (
-        <Words size="caption" color="danger" role="alert">
-          {error}
-        </Words>
-      ) : null}
+      {error ? <FieldError message={error} /> : null}
       <Row gap="sm" style={styles.bar}>
         <Column grow style={[styles.frame, { borderColor: error ? colors.danger : colors.outline }]}>
           <TextInput

@@ -1,75 +1,81 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@lullakin/contract";
 import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
-import { useQueryClient } from "@tanstack/react-query";
 import { use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions } from "react-native";
 import { probeServer } from "../api/http";
+import { useCacheTimestamp } from "../hooks/useCacheTimestamp";
 import { useNow } from "../hooks/useNow";
 import { useUnsentItems } from "../hooks/useOutbox";
 import { i18n } from "../i18n";
 import { needsAttention, type OutboxItem } from "../offline/outbox/items";
 import { useConnection } from "../stores/connection";
-import { space } from "../theme/scales";
-import { agoLabel } from "../utils/time";
-import { Notice } from "./Notice";
+import { BannerRow, type BannerAction } from "./BannerRow";
 
 /** "1 entry", "2 messages" or "3 items". */
-function countLabel(items: OutboxItem[]): string {
-  const [kind, another] = new Set(items.map((item) => item.kind));
-  return i18n.t(`offline:counted.${kind && !another ? kind : "mixed"}`, { count: items.length });
+function formatItemCount(items: OutboxItem[]): string {
+  const [kind, secondKind] = new Set(items.map((item) => item.kind));
+  return i18n.t(`offline:counted.${kind && !secondKind ? kind : "mixed"}`, { count: items.length });
 }
 
-interface OfflineProps {
-  waiting: OutboxItem[];
-  review: { label: string; onPress: () => void } | undefined;
+function formatCacheAge(ageMs: number): string {
+  if (ageMs < MINUTE_MS) return i18n.t("offline:cacheAge.justNow");
+  if (ageMs < HOUR_MS) return i18n.t("offline:cacheAge.minutes", { count: Math.floor(ageMs / MINUTE_MS) });
+  if (ageMs < DAY_MS) return i18n.t("offline:cacheAge.hours", { count: Math.floor(ageMs / HOUR_MS) });
+  return i18n.t("offline:cacheAge.days", { count: Math.floor(ageMs / DAY_MS) });
 }
 
-function OfflineNotice({ waiting, review }: OfflineProps): ReactNode {
-  const { t } = useTranslation(["common", "offline"]);
+interface OfflineRowProps {
+  pendingItems: OutboxItem[];
+  reviewAction: BannerAction | undefined;
+}
+
+function OfflineRow({ pendingItems, reviewAction }: OfflineRowProps): ReactNode {
+  const { t } = useTranslation("offline");
   const now = useNow();
-  const reads = useQueryClient().getQueryCache().getAll();
-  const savedAt = Math.max(0, ...reads.map(({ state }) => state.dataUpdatedAt));
+  const cacheTimestamp = useCacheTimestamp();
+  const hasPendingItems = pendingItems.length > 0;
   const sentences = [
-    waiting.length > 0 && t("offline:banner.waiting", { items: countLabel(waiting) }),
-    savedAt > 0 && t("connection.savedAt", { when: agoLabel(savedAt, now) }),
+    hasPendingItems && t("banner.waiting", { items: formatItemCount(pendingItems) }),
+    cacheTimestamp !== null && formatCacheAge(now - cacheTimestamp),
   ];
+  const retryAction: BannerAction = { label: t("retry"), icon: "refresh", onPress: probeServer };
   return (
-    <Notice
+    <BannerRow
       tone="warning"
       icon="cloud-offline-outline"
-      lead={t("connection.offline")}
-      text={sentences.filter(Boolean).join(" ")}
-      action={waiting.length > 0 && review ? review : { label: t("connection.retry"), onPress: probeServer }}
+      title={t("banner.offline")}
+      detail={sentences.filter(Boolean).join(" ")}
+      action={hasPendingItems && reviewAction ? reviewAction : retryAction}
     />
   );
 }
 
-/** Heads every screen: says when the server cannot be reached, and leads to whatever could not be sent. */
+/** Shown on every screen while the server is unreachable or an outbox item has failed. */
 export function ConnectionBanner(): ReactNode {
   const { t } = useTranslation("offline");
   const online = useConnection((state) => state.online);
-  const { height } = useWindowDimensions();
-  const unsent = useUnsentItems();
-  const failed = unsent.filter((item) => (online ? needsAttention(item) : item.status === "refused"));
-  // Onboarding has no navigator, and the list of unsent items needs no way to itself.
+  const unsentItems = useUnsentItems();
+  const failedItems = unsentItems.filter((item) => (online ? needsAttention(item) : item.status === "refused"));
+  const pendingItems = unsentItems.filter((item) => !failedItems.includes(item));
+  // Undefined during onboarding, which has no navigator.
   const navigation = use(NavigationContext);
-  const onTheList = use(NavigationRouteContext)?.name === "Unsent";
-  const review =
-    navigation && !onTheList ? { label: t("banner.review"), onPress: () => navigation.navigate("Unsent") } : undefined;
+  const isUnsentScreen = use(NavigationRouteContext)?.name === "Unsent";
+  const reviewAction: BannerAction | undefined =
+    navigation && !isUnsentScreen
+      ? { label: t("banner.review"), icon: "chevron-forward", onPress: () => navigation.navigate("Unsent") }
+      : undefined;
 
-  if (online && !(failed.length > 0 && review)) return null;
   return (
-    // Capped, so that large text and a keyboard still leave room for the screen's own content.
-    <ScrollView
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      style={{ maxHeight: height / 4 }}
-      contentContainerStyle={{ gap: space.sm }}
-    >
-      {!online && <OfflineNotice waiting={unsent.filter((item) => !failed.includes(item))} review={review} />}
-      {failed.length > 0 && review && (
-        <Notice tone="danger" text={t("banner.failed", { items: countLabel(failed) })} action={review} />
+    <>
+      {!online && <OfflineRow pendingItems={pendingItems} reviewAction={reviewAction} />}
+      {failedItems.length > 0 && reviewAction && (
+        <BannerRow
+          tone="danger"
+          icon="alert-circle-outline"
+          title={t("banner.failed", { items: formatItemCount(failedItems) })}
+          action={reviewAction}
+        />
       )}
-    </ScrollView>
+    </>
   );
 }

@@ -4,11 +4,13 @@ import { useAccount } from "../hooks/useMe";
 import { appParts } from "../parts";
 import { useConnection } from "../stores/connection";
 
+const RETRY_DELAY_MS = 20_000;
+
 interface Props extends Omit<ImageProps, "source" | "onError"> {
   photoUrl: string;
   /** Empty for a picture that only repeats the text beside it. */
   label: string;
-  /** Drawn if the photo does not load. It is tried again when the connection returns. */
+  /** Drawn if the photo does not load. The download is retried on reconnection and after RETRY_DELAY_MS. */
   whenMissing?: ReactNode;
 }
 
@@ -20,12 +22,23 @@ export function PrivateImage({ photoUrl, label, whenMissing, ...rest }: Props): 
     () => ({ uri: appParts().serverUrl + photoUrl, headers: { Authorization: `Bearer ${token}` } }),
     [photoUrl, token],
   );
-  useEffect(() => useConnection.subscribe(({ online }) => online && setFailedUrl(null)), []);
+  useEffect(() => {
+    if (!failedUrl) return;
+    const retry = (): void => setFailedUrl(null);
+    // A weak connection can drop a download without the app ever going offline.
+    const timer = setTimeout(retry, RETRY_DELAY_MS);
+    const unsubscribe = useConnection.subscribe(({ online }) => online && retry());
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [failedUrl]);
 
   if (failedUrl === photoUrl) return whenMissing;
   return (
     <Image
       source={source}
+      cachePolicy="memory-disk"
       recyclingKey={photoUrl}
       accessible={label !== ""}
       accessibilityLabel={label}

@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ask } from "../stores/prompts";
+import { enableUnloadPrompt } from "../utils/unloadPrompt";
 
 /** Asks before a screen with unsaved text is left. Call the returned function once it is saved, before leaving. */
 export function useDiscardGuard(hasUnsavedText: boolean): () => void {
@@ -9,6 +10,7 @@ export function useDiscardGuard(hasUnsavedText: boolean): () => void {
   const navigation = useNavigation();
   const saved = useRef(false);
 
+  useEffect(() => (hasUnsavedText ? enableUnloadPrompt() : undefined), [hasUnsavedText]);
   usePreventRemove(hasUnsavedText, ({ data }) => {
     if (saved.current) return navigation.dispatch(data.action);
     void ask({

@@ -1,9 +1,8 @@
 import type { NotificationKind } from "@lullakin/contract";
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useSyncExternalStore } from "react";
-import { AppState } from "react-native";
+import { useEffect, useEffectEvent } from "react";
 import { useConnection } from "../stores/connection";
 import { useMarkRead, useUnreadEntries } from "./useInbox";
+import { useIsScreenVisible } from "./useIsScreenVisible";
 
 interface Shown {
   groupId: string;
@@ -11,19 +10,9 @@ interface Shown {
   refId?: string;
 }
 
-function watchAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener("change", onChange);
-  return () => subscription.remove();
-}
-
-function isInForeground(): boolean {
-  return AppState.currentState !== "background" && AppState.currentState !== "inactive";
-}
-
 /** Marks my entries about what the calling screen shows as read while I look at it, which also spares me their mail. */
 export function useMarkSeen({ groupId, kinds, refId }: Shown): void {
-  const focused = useIsFocused();
-  const inForeground = useSyncExternalStore(watchAppState, isInForeground);
+  const isVisible = useIsScreenVisible();
   const online = useConnection((state) => state.online);
   const { mutate } = useMarkRead();
   const seen = (useUnreadEntries().data?.notifications ?? []).filter(
@@ -34,6 +23,6 @@ export function useMarkSeen({ groupId, kinds, refId }: Shown): void {
   const versions = seen.map(({ id, createdAt }) => id + createdAt).join();
 
   useEffect(() => {
-    if (versions && focused && inForeground && online) mark();
-  }, [versions, focused, inForeground, online]);
+    if (versions && isVisible && online) mark();
+  }, [versions, isVisible, online]);
 }

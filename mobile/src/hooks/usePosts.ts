@@ -10,7 +10,8 @@ import { useSendLater } from "./useOutbox";
 import { usePagedRead, useRead, type Page, type PagedRead, type Read } from "./useRead";
 
 const feedKey = (groupId: string): ReadKey => ["posts", groupId, "feed"];
-const postKey = (groupId: string, postId: string): ReadKey => ["posts", groupId, "post", postId];
+// No group id, because a link can open a post of any group.
+const postKey = (postId: string): ReadKey => ["posts", null, "post", postId];
 
 export function useFeed(groupId: string): PagedRead<Post> {
   return usePagedRead(feedKey(groupId), (cursor) => getPosts(groupId, cursor));
@@ -18,7 +19,7 @@ export function useFeed(groupId: string): PagedRead<Post> {
 
 /** The feed's copy stands in while it is the fresher one, so a post opens at once and offline. */
 export function usePost(groupId: string, postId: string): Pick<Read<Post>, "data" | "error" | "refetch"> {
-  const { data, dataUpdatedAt, error, refetch } = useRead(postKey(groupId, postId), () => getPost(postId));
+  const { data, dataUpdatedAt, error, refetch } = useRead(postKey(postId), () => getPost(postId));
   const feed = useFeed(groupId);
   const listed = feed.dataUpdatedAt > dataUpdatedAt ? feed.data?.find(({ id }) => id === postId) : undefined;
   return { data: listed ?? data, error, refetch };
@@ -28,7 +29,7 @@ export function replaceCachedPost(client: QueryClient, post: Post): void {
   function replaceIn(page: Page<Post>): Page<Post> {
     return { ...page, items: page.items.map((item) => (item.id === post.id ? post : item)) };
   }
-  client.setQueryData<Post>(postKey(post.groupId, post.id), (cached) => cached && post);
+  client.setQueryData<Post>(postKey(post.id), (cached) => cached && post);
   client.setQueryData<InfiniteData<Page<Post>>>(
     feedKey(post.groupId),
     (feed) => feed && { ...feed, pages: feed.pages.map(replaceIn) },

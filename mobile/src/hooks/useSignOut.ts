@@ -23,8 +23,7 @@ export function useSignOut(): () => Promise<void> {
   return async () => {
     // An account that has not given its name yet has nothing on this device to lose.
     if (displayName && !(await confirm())) return;
-    // Offline, the token is still erased here, and no other copy of it exists.
-    await deleteSession().catch(() => undefined);
-    await forgetAccount(id);
+    // In parallel, so that a slow connection cannot delay the wipe. If the request fails, the token is still erased.
+    await Promise.all([deleteSession().catch(() => undefined), forgetAccount(id)]);
   };
 }

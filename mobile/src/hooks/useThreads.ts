@@ -11,6 +11,7 @@ import {
   useInfiniteQuery,
   useQueryClient,
   type InfiniteData,
+  type QueryClient,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
@@ -24,6 +25,24 @@ const BY_CURSOR = {
   getNextPageParam: ({ nextCursor }: Paged): string | null => nextCursor,
 };
 
+const MAX_PREFETCHED_THREADS = 5;
+
+/** Updates the cached histories from a page of the thread list, so that unread messages can be opened offline. */
+async function syncHistories(client: QueryClient, threads: Thread[]): Promise<void> {
+  // No later message would reveal that a thread's last one was missed.
+  await Promise.all(threads.flatMap(({ lastMessage }) => (lastMessage ? receiveMessage(client, lastMessage) : [])));
+  const unreadThreads = threads.filter(({ unreadCount }) => unreadCount > 0).slice(0, MAX_PREFETCHED_THREADS);
+  for (const { id, groupId } of unreadThreads) {
+    void client.prefetchInfiniteQuery({
+      queryKey: messagesKey(groupId, id),
+      queryFn: ({ pageParam }) => getMessages(id, pageParam),
+      ...BY_CURSOR,
+      // Fetches only a history that is missing or invalidated.
+      staleTime: Infinity,
+    });
+  }
+}
+
 function useThreadPages<Data>(
   select: (data: InfiniteData<ThreadPage>) => Data,
   refetchInterval?: number,
@@ -33,8 +52,7 @@ function useThreadPages<Data>(
     queryKey: threadsKey(groupId),
     async queryFn({ pageParam, client }) {
       const page = await getThreads(groupId, pageParam);
-      // No later message would show that a thread's last one was missed.
-      for (const { lastMessage } of page.threads) if (lastMessage) void receiveMessage(client, lastMessage);
+      void syncHistories(client, page.threads);
       return page;
     },
     ...BY_CURSOR,

@@ -3,24 +3,14 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryClient, type InfiniteData } from "@tanstack/react-query";
 import type { PersistQueryClientProviderProps } from "@tanstack/react-query-persist-client";
+import { refusedWith } from "../api/failure";
 import { currentSession } from "../stores/session";
 import { accountKey } from "../stores/storage";
+import { PERSISTED_TOPICS, serializeCache } from "./serializeCache";
 
 /** The topic that the server signals when the read changes, then its group (null if unknown), then anything. */
 export type ReadKey = readonly [topic: Topic, groupId: string | null, ...rest: unknown[]];
 
-// "group" is left out because it holds the invite code, and "me" because the session keeps the profile.
-const KEPT_ON_DEVICE: unknown[] = [
-  "groups",
-  "inbox",
-  "members",
-  "children",
-  "assignments",
-  "careLogs",
-  "progress",
-  "chat",
-  "posts",
-] satisfies Topic[];
 const KEPT_FOR_MS = 30 * DAY_MS;
 
 function isPaged(data: unknown): data is InfiniteData<unknown> {
@@ -41,6 +31,7 @@ export function openReadCache(userId: string): Pick<PersistQueryClientProviderPr
   const persister = createAsyncStoragePersister({
     key: accountKey(userId, "reads"),
     throttleTime: 300,
+    serialize: serializeCache,
     storage: {
       getItem: (key) => AsyncStorage.getItem(key),
       removeItem: (key) => AsyncStorage.removeItem(key),
@@ -55,9 +46,11 @@ export function openReadCache(userId: string): Pick<PersistQueryClientProviderPr
       maxAge: KEPT_FOR_MS,
       dehydrateOptions: {
         serializeData: firstPageOnly,
-        // By age and not by status: a failed refresh still holds the last good answer.
+        // A query whose refetch failed still holds valid data, unless the server reported the record as deleted.
         shouldDehydrateQuery: ({ queryKey, state }) =>
-          KEPT_ON_DEVICE.includes(queryKey[0]) && Date.now() - state.dataUpdatedAt < KEPT_FOR_MS,
+          PERSISTED_TOPICS.includes(queryKey[0]) &&
+          Date.now() - state.dataUpdatedAt < KEPT_FOR_MS &&
+          !refusedWith(state.error, "NOT_FOUND"),
       },
     },
   };

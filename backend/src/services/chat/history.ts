@@ -4,20 +4,15 @@ import type { Context } from "../../context";
 import { prepared } from "../../database/statements";
 import { messages, type MessageRow } from "../../models/messages";
 import { threads } from "../../models/threads";
-import { users, type UserRow } from "../../models/users";
+import { users } from "../../models/users";
 import { presentPerson } from "../account/profile";
+import { personColumns, type PersonRow } from "../personColumns";
 import type { Caller } from "../signIn/sessions";
 import { findThread } from "./subjects";
 
 const PAST_ANY_SEQ = 2 ** 31 - 1;
 
-export const authorColumns = { id: users.id, displayName: users.displayName, photoId: users.photoId };
-
-export function presentMessage(
-  groupId: string,
-  row: MessageRow,
-  author: Pick<UserRow, keyof typeof authorColumns>,
-): Message {
+export function presentMessage(groupId: string, row: MessageRow, author: PersonRow): Message {
   return { ...row, groupId, author: presentPerson(author), sentAt: row.sentAt.toISOString() };
 }
 
@@ -27,7 +22,7 @@ const pageEnd = sql`least(${sql.placeholder("beforeSeq")}::int - 1,
 // Both ends are given, so that a plan kept from a short thread cannot sort the whole of a long one.
 const selectPage = prepared((db) =>
   db
-    .select({ message: messages, author: authorColumns })
+    .select({ message: messages, author: personColumns })
     .from(messages)
     .innerJoin(users, eq(users.id, messages.authorId))
     .where(

@@ -9,8 +9,9 @@ import { threads, unreadCounts } from "../../models/threads";
 import { users } from "../../models/users";
 import { PAGE_FETCH, cutPage, type Position } from "../../utils/paging";
 import { readGroup } from "../access";
+import { personColumns } from "../personColumns";
 import type { Caller } from "../signIn/sessions";
-import { authorColumns, presentMessage } from "./history";
+import { presentMessage } from "./history";
 import { assignmentTimes, childNames, presentAssignmentSubject } from "./subjects";
 import { countUnread } from "./unread";
 
@@ -30,7 +31,7 @@ function threadsWhere(condition: SQL | undefined): ThreadQuery {
         id: threads.id,
         groupId: threads.groupId,
         message: messages,
-        author: authorColumns,
+        author: personColumns,
         times: assignmentTimes,
         names: childNames,
         unread: unreadCounts.count,

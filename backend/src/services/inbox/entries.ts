@@ -8,15 +8,16 @@ import { groups } from "../../models/groups";
 import { memberships } from "../../models/memberships";
 import { notifications } from "../../models/notifications";
 import { posts } from "../../models/posts";
-import { users, type UserRow } from "../../models/users";
+import { users } from "../../models/users";
 import { cutPage, PAGE_FETCH, type Position } from "../../utils/paging";
 import { presentPerson } from "../account/profile";
+import { personColumns, type PersonRow } from "../personColumns";
 
 interface EntryRow extends Pick<InboxEntry, "id" | "userId" | "kind" | "refId" | "groupId" | "groupName" | "gone"> {
   readAt: Date | null;
   createdAt: Date;
   startAt: Date | null;
-  actor: Pick<UserRow, "id" | "displayName" | "photoId"> | null;
+  actor: PersonRow | null;
 }
 
 interface EntryStatement {
@@ -45,7 +46,7 @@ function newestEntries(limit: number, ...conditions: SQL[]): (db: Database) => E
         ...{ id, userId, kind, refId, groupId, readAt, createdAt, gone },
         groupName: groups.name,
         startAt: assignments.startAt,
-        actor: { id: users.id, displayName: users.displayName, photoId: users.photoId },
+        actor: personColumns,
       })
       .from(notifications)
       .innerJoin(groups, eq(groups.id, groupId))

@@ -4,6 +4,7 @@ import type { Context } from "../../context";
 import { entryLetter } from "../../mail/entryLetter";
 import type { Mail } from "../../mail/mailer";
 import { assignments } from "../../models/assignments";
+import { changeRequests } from "../../models/changeRequests";
 import { groups } from "../../models/groups";
 import { notifications } from "../../models/notifications";
 import { users } from "../../models/users";
@@ -14,6 +15,10 @@ const CLAIM_MS = 10 * MINUTE_MS;
 
 async function isStillNews({ db, clock }: Context, entry: InboxEntry): Promise<boolean> {
   if (entry.gone) return false;
+  if (entry.kind === "changeRequested") {
+    const isPending = and(eq(changeRequests.assignmentId, entry.refId), eq(changeRequests.status, "pending"));
+    return (await db.$count(changeRequests, isPending)) > 0;
+  }
   if (entry.kind !== "assignmentReminder") return true;
   const stillDue = and(
     eq(assignments.id, entry.refId),

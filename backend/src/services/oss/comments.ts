@@ -6,20 +6,19 @@ import { onlyRow, prepared } from "../../database/statements";
 import { transact } from "../../database/transaction";
 import { comments, type CommentRow } from "../../models/comments";
 import { posts } from "../../models/posts";
-import { users, type UserRow } from "../../models/users";
+import { users } from "../../models/users";
 import { PAGE_FETCH, cutPage, type Position } from "../../utils/paging";
 import { lockRecord, readRecord, roleIn } from "../access";
 import { presentPerson } from "../account/profile";
 import { signalGroup } from "../broadcast";
 import { notify } from "../inbox/notify";
+import { personColumns, type PersonRow } from "../personColumns";
 import type { Caller } from "../signIn/sessions";
 import { olderThanCursor, pageStart } from "./newestFirst";
 
-const authorColumns = { id: users.id, displayName: users.displayName, photoId: users.photoId };
-
 const selectPage = prepared((db) =>
   db
-    .select({ comment: comments, author: authorColumns })
+    .select({ comment: comments, author: personColumns })
     .from(comments)
     .innerJoin(users, eq(users.id, comments.authorId))
     .where(and(eq(comments.postId, sql.placeholder("postId")), olderThanCursor(comments)))
@@ -27,7 +26,7 @@ const selectPage = prepared((db) =>
     .limit(PAGE_FETCH),
 );
 
-function presentComment(row: CommentRow, author: Pick<UserRow, keyof typeof authorColumns>): PostComment {
+function presentComment(row: CommentRow, author: PersonRow): PostComment {
   const { id, postId, authorId, body } = row;
   return { id, postId, authorId, author: presentPerson(author), body, createdAt: row.createdAt.toISOString() };
 }
@@ -73,6 +72,6 @@ export function addComment(
       await notify(tx, recipients, { kind: "commentAdded", groupId: post.groupId, refId: postId, actorId: authorId });
       signalGroup(tx, access, ["posts"]);
     }
-    return presentComment(row, onlyRow(await tx.db.select(authorColumns).from(users).where(eq(users.id, authorId))));
+    return presentComment(row, onlyRow(await tx.db.select(personColumns).from(users).where(eq(users.id, authorId))));
   });
 }

@@ -11,6 +11,7 @@ import { PAGE_FETCH, cutPage, type Position } from "../../utils/paging";
 import { Refusal } from "../../utils/refusal";
 import { readGroup } from "../access";
 import { presentPerson } from "../account/profile";
+import { personColumns } from "../personColumns";
 import type { Caller } from "../signIn/sessions";
 import { olderThanCursor, pageStart } from "./newestFirst";
 import { photoUrlOf } from "./photoUrl";
@@ -23,8 +24,7 @@ function postsWhere(condition: SQL | undefined): PostReader {
     db
       .select({
         post: posts,
-        displayName: users.displayName,
-        avatarId: users.photoId,
+        author: personColumns,
         photo: { id: photos.id, width: photos.width, height: photos.height },
         likedByMe: sql<boolean>`${likes.userId} is not null`,
       })
@@ -38,9 +38,9 @@ function postsWhere(condition: SQL | undefined): PostReader {
   );
   return async (db, viewerId, values) => {
     const rows = await select(db).execute({ viewerId, ...values });
-    return rows.map(({ post, displayName, avatarId, photo, likedByMe }) => ({
+    return rows.map(({ post, author, photo, likedByMe }) => ({
       ...post,
-      author: presentPerson({ id: post.authorId, displayName, photoId: avatarId }),
+      author: presentPerson(author),
       photoUrl: photo && photoUrlOf(photo.id),
       photoSize: photo && { width: photo.width, height: photo.height },
       likedByMe,

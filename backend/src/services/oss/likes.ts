@@ -8,13 +8,14 @@ import { users } from "../../models/users";
 import { lockRecord, readRecord } from "../access";
 import { presentPerson } from "../account/profile";
 import { signalGroup } from "../broadcast";
+import { personColumns } from "../personColumns";
 import type { Caller } from "../signIn/sessions";
 import { loadPost } from "./feed";
 
 export async function listLikes(context: Context, caller: Caller, postId: string): Promise<Like[]> {
   await readRecord(context, caller, posts, postId);
   const people = await context.db
-    .select({ id: users.id, displayName: users.displayName, photoId: users.photoId })
+    .select(personColumns)
     .from(likes)
     .innerJoin(users, eq(users.id, likes.userId))
     .where(eq(likes.postId, postId))

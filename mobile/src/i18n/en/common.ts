@@ -23,11 +23,6 @@ export const common = {
     unexpected: "Something went wrong. Try again.",
     actionTitle: "That didn’t work",
   },
-  connection: {
-    offline: "Offline.",
-    savedAt: "Last updated: {{when}}.",
-    retry: "Retry",
-  },
   discard: {
     title: "Discard what you typed?",
     message: "It has not been saved.",

@@ -21,7 +21,15 @@ export const offline = {
     mixed_one: "{{count, number}} item",
     mixed_other: "{{count, number}} items",
   },
+  cacheAge: {
+    justNow: "Updated just now.",
+    minutes: "Updated {{count, number}} min ago.",
+    hours: "Updated {{count, number}} h ago.",
+    days_one: "Updated {{count, number}} day ago.",
+    days_other: "Updated {{count, number}} days ago.",
+  },
   banner: {
+    offline: "Offline.",
     waiting: "{{items}} will send when you’re back.",
     failed: "{{items}} could not be sent.",
     review: "Review",

@@ -49,7 +49,8 @@ export const oss = {
     failed: "This photo didn’t load",
     lost: "Its photo is no longer on this device. Discard it and post it again.",
     unreadableTitle: "That file didn’t open",
-    unreadable: "It is damaged, or not a kind of picture that this device can read. Try a JPEG or PNG.",
+    unreadable:
+      "It is damaged, or not a kind of picture that this device can read. Save it as a JPEG or PNG and try again.",
   },
   profile: {
     add: "Add a photo (optional)",

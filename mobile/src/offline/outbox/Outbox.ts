@@ -31,7 +31,7 @@ export class Outbox {
     private readonly handling: Handling,
   ) {
     this.shelf = new Shelf(userId, (records) => {
-      this.stored = records;
+      this.stored = records.filter(({ completed }) => !completed);
       this.publish();
     });
   }
@@ -62,14 +62,13 @@ export class Outbox {
   async retry({ clientId }: OutboxRecord): Promise<void> {
     this.failures.delete(clientId);
     this.missesInARow = 0;
-    await this.shelf.setRefusal(clientId, null);
+    await this.shelf.updateRecord(clientId, { refusal: null });
     this.flush();
   }
 
   async discard(record: OutboxRecord): Promise<void> {
-    await this.shelf.remove(record.clientId);
+    await this.completeRecord(record);
     this.flush();
-    await this.handling.cleanUp(record);
   }
 
   /** Tries now, cutting any back-off short. */
@@ -90,9 +89,9 @@ export class Outbox {
       this.flushWanted = false;
       try {
         // Read afresh each time: this tab or another may have added or removed an item.
-        const next = (await this.shelf.list()).find(({ refusal }) => refusal === null);
+        const next = (await this.shelf.list()).find(({ refusal, completed }) => completed || refusal === null);
         if (next && this.running) {
-          await this.attempt(next);
+          await (next.completed ? this.completeRecord(next) : this.attempt(next));
           this.flushWanted = true;
         }
         this.missesInARow = 0;
@@ -112,18 +111,27 @@ export class Outbox {
       await this.handling.deliver(record);
     } catch (fault) {
       const refusal = refusalIn(fault);
-      if (refusal !== null) return this.running ? this.shelf.setRefusal(clientId, refusal) : undefined;
+      if (refusal !== null) return this.running ? this.shelf.updateRecord(clientId, { refusal }) : undefined;
       if (online) this.failures.set(clientId, (this.failures.get(clientId) ?? 0) + 1);
       this.publish();
       throw fault;
     }
     this.sent.set(clientId, record);
-    await this.shelf.remove(clientId);
     void this.handling.relist(record).finally(() => {
       this.sent.delete(clientId);
       this.publish();
     });
-    await this.handling.cleanUp(record);
+    await this.completeRecord(record);
+  }
+
+  private async completeRecord(record: OutboxRecord): Promise<void> {
+    await this.shelf.updateRecord(record.clientId, { completed: true });
+    try {
+      await this.handling.cleanUp(record);
+    } finally {
+      // A failing clean-up must not block the queue.
+      await this.shelf.remove(record.clientId);
+    }
   }
 
   private statusOf({ clientId, refusal }: OutboxRecord): OutboxItem["status"] {

@@ -24,6 +24,8 @@ export interface OutboxRecord<Name extends KindName = KindName> extends Parcel<P
   position: number;
   /** Why the server said no. A refused item waits for Retry or Discard. */
   refusal: string | null;
+  /** Set once it is delivered or discarded. The record stays until its clean-up has run, also after a restart. */
+  completed?: true;
 }
 
 /** An item as screens see it. A "stuck" one is still being tried; a "sent" one waits for its list to be read again. */

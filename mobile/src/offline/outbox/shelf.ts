@@ -30,10 +30,10 @@ export class Shelf {
   }
 
   /** Does not bring back a record that was delivered, discarded or wiped meanwhile. */
-  async setRefusal(clientId: string, refusal: string | null): Promise<void> {
+  async updateRecord(clientId: string, changes: Partial<Pick<OutboxRecord, "refusal" | "completed">>): Promise<void> {
     await this.inTurn(async () => {
       const record = await readStored<OutboxRecord>(this.prefix + clientId);
-      if (record) await writeStored(this.prefix + clientId, { ...record, refusal });
+      if (record) await writeStored(this.prefix + clientId, { ...record, ...changes });
     });
   }
 

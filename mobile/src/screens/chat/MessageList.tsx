@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode, type RefObject } from "rea
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
 import { Button } from "../../components/Button";
+import { ListScrollView } from "../../components/ListScrollView";
 import { RestWhenCovered } from "../../components/RestWhenCovered";
 import { corner, space } from "../../theme/scales";
 import type { Line } from "./lines";
@@ -49,6 +50,7 @@ export function MessageList({ ref, lines, header, onNearOldest }: Props): ReactN
         data={lines}
         keyExtractor={({ key }) => key}
         renderItem={drawLine}
+        renderScrollComponent={ListScrollView}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         maintainVisibleContentPosition={FROM_THE_BOTTOM}

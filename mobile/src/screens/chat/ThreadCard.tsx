@@ -10,14 +10,14 @@ import { Words } from "../../components/Words";
 import { useMe } from "../../hooks/useMe";
 import { useAppNavigation } from "../../navigation/routes";
 import { agoLabel } from "../../utils/time";
-import { threadName } from "./threadNames";
+import { formatThreadName, formatThreadTitle } from "./threadNames";
 
 export function ThreadCard({ thread, now }: { thread: Thread; now: number }): ReactNode {
   const { t } = useTranslation(["chat", "common"]);
   const navigation = useAppNavigation();
   const myId = useMe().id;
   const { id, assignment, lastMessage, unreadCount: count } = thread;
-  const name = threadName(assignment, now);
+  const name = formatThreadName(assignment, now);
   const preview = lastMessage
     ? t("preview", {
         author: lastMessage.authorId === myId ? t("you") : lastMessage.author.displayName,
@@ -31,24 +31,34 @@ export function ThreadCard({ thread, now }: { thread: Thread; now: number }): Re
       <Row>
         <IconTile name={assignment ? "calendar-outline" : "people"} tone={assignment ? "soft" : "brand"} />
         <Column grow gap="xs">
+          <Column>
+            <Row wrap gap="sm" style={styles.heading}>
+              <Words size="strong">{formatThreadTitle(assignment, now)}</Words>
+              {lastMessage && (
+                <Words size="caption" color="soft">
+                  {agoLabel(lastMessage.sentAt, now)}
+                </Words>
+              )}
+            </Row>
+            {assignment && assignment.childNames.length > 0 && (
+              <Words size="caption" color="soft">
+                {assignment.childNames.join(", ")}
+              </Words>
+            )}
+          </Column>
           <Row gap="sm">
-            <Words size="strong" numberOfLines={2} style={styles.wide}>
-              {name}
+            <Words color={count > 0 ? "text" : "soft"} numberOfLines={2} style={styles.preview}>
+              {preview}
             </Words>
             <CountDot count={count} />
           </Row>
-          <Words color={count > 0 ? "text" : "soft"} numberOfLines={2}>
-            {preview}
-          </Words>
-          {lastMessage && (
-            <Words size="caption" color="soft">
-              {agoLabel(lastMessage.sentAt, now)}
-            </Words>
-          )}
         </Column>
       </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ wide: { flex: 1 } });
+const styles = StyleSheet.create({
+  heading: { justifyContent: "space-between", rowGap: 0 },
+  preview: { flex: 1 },
+});

@@ -18,7 +18,7 @@ import { useConversation } from "../../hooks/useThreads";
 import { openGroup, useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { arrangeLines, type Line } from "./lines";
 import { MessageList } from "./MessageList";
-import { threadName } from "./threadNames";
+import { formatThreadName } from "./threadNames";
 
 function OpenThread({ id }: { id: string }): ReactNode {
   const { t } = useTranslation("chat");
@@ -75,7 +75,7 @@ function OpenThread({ id }: { id: string }): ReactNode {
 
   const header = (
     <BackHeader
-      title={id === group.id ? group.name : thread ? threadName(thread.assignment, now) : t("title")}
+      title={id === group.id ? group.name : thread ? formatThreadName(thread.assignment, now) : t("title")}
       accessory={
         thread?.assignment && (
           <IconButton

@@ -41,15 +41,15 @@ const PICTURES: Record<NotificationKind, [IconName, Tone]> = {
 
 interface Props {
   entry: InboxEntry;
+  unread: boolean;
   now: number;
   onOpen: PressHandler;
   onMarkRead: PressHandler;
 }
 
-export function EntryCard({ entry, now, onOpen, onMarkRead }: Props): ReactNode {
+export function EntryCard({ entry, unread, now, onOpen, onMarkRead }: Props): ReactNode {
   const { t } = useTranslation("inbox");
   const [icon, tone] = PICTURES[entry.kind];
-  const unread = !entry.readAt;
   const sentence = sentenceOf(entry);
   const meta = t("meta", { group: entry.groupName, when: agoLabel(entry.createdAt, now) });
   const deadEnd = deadEndOf(entry);

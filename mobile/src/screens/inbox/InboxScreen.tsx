@@ -1,5 +1,5 @@
 import { UNREAD_COUNT_CAP, type InboxEntry } from "@lullakin/contract";
-import type { ComponentType, ReactNode } from "react";
+import { useState, type ComponentType, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button, IconButton } from "../../components/Button";
@@ -55,6 +55,12 @@ function EntryList({ SwipeRow }: { SwipeRow: ComponentType<SwipeRowProps> }): Re
   const unreadCount = useUnreadEntries().data?.unreadCount ?? 0;
   const marking = useMarkRead();
   const now = useNow();
+  // Entries whose read mark is in flight are already displayed as read.
+  const [pendingIds, setPendingIds] = useState<string[]>([]);
+
+  function isUnread({ id, readAt }: InboxEntry): boolean {
+    return !readAt && !pendingIds.includes(id);
+  }
 
   function open(entry: InboxEntry): unknown {
     if (!entry.readAt) marking.mutate([entry.id]);
@@ -69,7 +75,11 @@ function EntryList({ SwipeRow }: { SwipeRow: ComponentType<SwipeRowProps> }): Re
   }
 
   function markRead({ id }: InboxEntry): void {
-    marking.mutateAsync([id]).catch(tellFailure);
+    setPendingIds((ids) => [...ids, id]);
+    marking
+      .mutateAsync([id])
+      .catch(tellFailure)
+      .finally(() => setPendingIds((ids) => ids.filter((pendingId) => pendingId !== id)));
   }
 
   return (
@@ -78,10 +88,11 @@ function EntryList({ SwipeRow }: { SwipeRow: ComponentType<SwipeRowProps> }): Re
       header={unreadCount > 0 && <UnreadSummary count={unreadCount} />}
       empty={<Explainer icon="notifications-outline" title={t("empty.title")} text={t("empty.text")} />}
       draw={(entry) => (
-        <SwipeRow label={t("markRead")} enabled={!entry.readAt} onSwipe={() => markRead(entry)}>
+        <SwipeRow label={t("markRead")} enabled={isUnread(entry)} onSwipe={() => markRead(entry)}>
           {(sliding) => (
             <EntryCard
               entry={entry}
+              unread={isUnread(entry)}
               now={now}
               onOpen={() => sliding || open(entry)}
               onMarkRead={() => markRead(entry)}

@@ -79,7 +79,6 @@ export function NewPostScreen(): ReactNode {
         multiline
         style={styles.text}
       />
-      {photo && <DraftPhoto uri={photo.uri} size={photo} />}
       <ButtonRow>
         <Button
           kind="secondary"
@@ -90,6 +89,7 @@ export function NewPostScreen(): ReactNode {
         />
         {photo && <Button kind="secondary" icon="close" label={t("photo.remove")} onPress={() => setPhoto(null)} />}
       </ButtonRow>
+      {photo && <DraftPhoto uri={photo.uri} size={photo} />}
     </Screen>
   );
 }

@@ -6,6 +6,8 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "../../components/Icon";
 import { PrivateImage } from "../../components/PrivateImage";
 import { Words } from "../../components/Words";
+import { useQueuedPhotoUri } from "../../hooks/usePosts";
+import type { QueuedPhoto } from "../../offline/outbox/kinds/post";
 import { corner, space } from "../../theme/scales";
 import { useLook } from "../../theme/useLook";
 
@@ -52,6 +54,11 @@ export function DraftPhoto({ uri, size }: { uri: string | null; size: PhotoSize 
       <Image source={uri} accessible accessibilityLabel={t("photo.yours")} style={StyleSheet.absoluteFill} />
     </Frame>
   );
+}
+
+/** The photo of a post in the outbox. */
+export function UnsentPhoto({ photo }: { photo: QueuedPhoto }): ReactNode {
+  return <DraftPhoto uri={useQueuedPhotoUri(photo.name)} size={photo} />;
 }
 
 const styles = StyleSheet.create({

@@ -12,6 +12,7 @@ import { useMyGroups } from "../../hooks/useGroups";
 import { kindOf, needsAttention, type KindName, type OutboxItem } from "../../offline/outbox/items";
 import { toast } from "../../stores/prompts";
 import { momentLabel } from "../../utils/time";
+import { UnsentPhoto } from "../oss/PostPhoto";
 
 const ICONS: Record<KindName, IconName> = {
   message: "chatbubble-outline",
@@ -23,6 +24,7 @@ export function UnsentCard({ item }: { item: OutboxItem }): ReactNode {
   const { t } = useTranslation("offline");
   const group = useMyGroups().data?.find(({ id }) => id === item.groupId);
   const text = kindOf(item).summarize(item.payload);
+  const photo = "photo" in item.payload ? item.payload.photo : undefined;
 
   async function copy(): Promise<void> {
     if (await setStringAsync(text)) toast(t("copied"));
@@ -38,9 +40,10 @@ export function UnsentCard({ item }: { item: OutboxItem }): ReactNode {
             detail={`${group?.name ?? t("unsent.formerGroup")} · ${momentLabel(item.writtenAt)}`}
           />
         </Column>
-        <IconButton label={t("copy")} icon="copy-outline" color="soft" onPress={copy} />
+        {text ? <IconButton label={t("copy")} icon="copy-outline" color="soft" onPress={copy} /> : null}
       </Row>
-      <Words numberOfLines={8}>{text}</Words>
+      {text ? <Words selectable>{text}</Words> : null}
+      {photo && <UnsentPhoto photo={photo} />}
       {needsAttention(item) ? (
         <DeliveryMark item={item} />
       ) : (

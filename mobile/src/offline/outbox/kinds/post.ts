@@ -34,5 +34,5 @@ export const postKind: OutboxKind<PostPayload> = {
   async cleanUp({ payload: { photo } }, userId) {
     if (photo) await dropQueuedPhoto(userId, photo.name);
   },
-  summarize: ({ body }) => body || i18n.t("oss:photo.alone"),
+  summarize: ({ body }) => body,
 };
