@@ -86,3 +86,12 @@ test("an American week starts on Sunday, and a sitter is told whom the calendar 
   await expect(shown(page, "Nothing to export yet")).toBeVisible();
   await expect(shown(await phone(mia, "/assignments/calendar"), "The calendar is for guardians")).toBeVisible();
 });
+
+test("a visited month renders from the cache while the server does not respond", async ({ phone, stack }) => {
+  const { nora } = await stack.family();
+  const page = await phone(nora, "/assignments/calendar?day=2040-10-15");
+  await page.waitForFunction(() => Object.values(localStorage).some((value) => value.includes('"calendar"')));
+  await page.context().route("**/api/**", () => {});
+  await page.reload();
+  await expect(shown(page, "No assignments")).toBeVisible();
+});
