@@ -29,13 +29,57 @@ test("creating a group leads to its invite code", async () => {
     "GET /groups/group-1": { group },
     "POST /groups": () => {
       groups.push(myGroup());
-      return { group };
+      return { group, membership: myGroup().membership };
     },
   };
   await openApp({ link: "lullakin://new-group", answers });
   fireEvent.changeText(await screen.findByLabelText("Group name"), "Maple Street");
   await press("Create group");
   expect(await screen.findByLabelText("Invite code: K, 7, M, Q, 4, X")).toBeVisible();
+});
+
+describe("when the refetch after a change fails", () => {
+  const serverError = { status: 500, error: { code: "SERVER_FAULT", message: "Something went wrong" } };
+  const respondOnce = (body) => jest.fn().mockReturnValueOnce(body).mockReturnValue(serverError);
+
+  it("a second group opens with its own code, not the first group's", async () => {
+    const answers = {
+      "GET /groups": respondOnce({ groups: [myGroup()] }),
+      "GET /groups/group-1": { group },
+      "GET /groups/group-2": serverError,
+      "POST /groups": {
+        group: { ...group, id: "group-2", name: "Cabin", inviteCode: "B2CD3E" },
+        membership: myGroup({ groupId: "group-2" }).membership,
+      },
+    };
+    await openApp({ link: "lullakin://new-group", answers });
+    fireEvent.changeText(await screen.findByLabelText("Group name"), "Cabin");
+    await press("Create group");
+    expect(await screen.findByLabelText("Invite code: B, 2, C, D, 3, E")).toBeVisible();
+  });
+
+  it("a replaced code gives way to the new one", async () => {
+    const answers = {
+      "GET /groups/group-1": respondOnce({ group: { ...group, codeExpiresAt: "2001-01-01T00:00:00Z" } }),
+      "POST /groups/group-1/invite-code": { group: { ...group, inviteCode: "B2CD3E" } },
+    };
+    await openApp({ link: "lullakin://invite", answers });
+    await press("Make a new code");
+    expect(await screen.findByLabelText("Invite code: B, 2, C, D, 3, E")).toBeVisible();
+  });
+
+  it("a join request leads to its waiting screen", async () => {
+    const preview = { groupName: "Maple Street", invitedBy: "Sam", memberCount: 4, requireApproval: true };
+    const { membership } = myGroup({ role: "babysitter", status: "pending", requestedAt: "2027-01-01T00:00:00Z" });
+    const answers = {
+      "GET /groups": respondOnce({ groups: [] }),
+      "POST /groups/join/preview": { preview },
+      "POST /groups/join": { membership },
+    };
+    await openApp({ link: inviteUrl, answers });
+    await press("Ask to join");
+    expect(await screen.findByText("Waiting for approval")).toBeVisible();
+  });
 });
 
 test("joining with a pasted link leads to the waiting screen", async () => {

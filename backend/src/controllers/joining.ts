@@ -1,12 +1,12 @@
 import { groupChangesSchema, joinPreviewSchema, joinRequestSchema, newGroupSchema } from "@lullakin/contract";
-import { changeGroup, foundGroup, replaceInviteCode, showGroup } from "../services/joining/groups";
+import { changeGroup, createGroup, replaceInviteCode, showGroup } from "../services/joining/groups";
 import { joinWithCode, previewJoin } from "../services/joining/join";
 import { networkOf } from "../utils/network";
 import { readInput } from "../utils/refusal";
 import { pathId, type Call } from "./call";
 
 export async function create({ context, caller, req, res }: Call): Promise<void> {
-  res.status(201).json({ group: await foundGroup(context, caller.user.id, readInput(newGroupSchema, req.body)) });
+  res.status(201).json(await createGroup(context, caller.user.id, readInput(newGroupSchema, req.body)));
 }
 
 export async function show({ context, caller, req, res }: Call): Promise<void> {

@@ -2,6 +2,7 @@ import { IANAZone } from "luxon";
 import { z } from "zod";
 import type { Instant } from "../fields";
 import { MAX_CHARACTERS } from "../limits";
+import type { Membership } from "../members/membership";
 import { requiredText, storableText } from "../text";
 
 export interface Group {
@@ -15,6 +16,11 @@ export interface Group {
   inviteCode?: string;
   codeExpiresAt?: Instant;
   inviteUrl?: string;
+}
+
+export interface CreatedGroup {
+  group: Group;
+  membership: Membership;
 }
 
 const name = requiredText({ label: "Group name", max: MAX_CHARACTERS.groupName });

@@ -1,10 +1,23 @@
-import type { Group, GroupChanges, JoinPreview, JoinRequest, Membership, NewGroup } from "@lullakin/contract";
+import type {
+  CreatedGroup,
+  Group,
+  GroupChanges,
+  JoinPreview,
+  JoinRequest,
+  Membership,
+  MyGroup,
+  NewGroup,
+} from "@lullakin/contract";
 import { request } from "./http";
 
 type GroupAnswer = { group: Group };
 
-export async function postGroup(data: NewGroup): Promise<Group> {
-  return (await request<GroupAnswer>("post", "/groups", { data })).group;
+export async function getMyGroups(): Promise<MyGroup[]> {
+  return (await request<{ groups: MyGroup[] }>("get", "/groups")).groups;
+}
+
+export function postGroup(data: NewGroup): Promise<CreatedGroup> {
+  return request("post", "/groups", { data });
 }
 
 export async function getGroup(groupId: string): Promise<Group> {

@@ -1,11 +1,23 @@
 import type { MyGroup, Role } from "@lullakin/contract";
+import type { QueryClient } from "@tanstack/react-query";
 import { createContext, use } from "react";
-import { getMyGroups } from "../api/groups";
+import { getMyGroups } from "../api/joining";
+import type { ReadKey } from "../offline/readCache";
 import { useSessionStore } from "../stores/session";
 import { useRead, type Read } from "./useRead";
 
+const MY_GROUPS_KEY: ReadKey = ["groups", null];
+
 export function useMyGroups(): Read<MyGroup[]> {
-  return useRead(["groups", null], getMyGroups);
+  return useRead(MY_GROUPS_KEY, getMyGroups);
+}
+
+/** Call before opening a new group: until the cached list holds it, `useChosenGroup` falls back to another one. */
+export function cacheMyGroup(client: QueryClient, group: MyGroup): void {
+  client.setQueryData<MyGroup[]>(
+    MY_GROUPS_KEY,
+    (groups) => groups && [...groups.filter(({ id }) => id !== group.id), group],
+  );
 }
 
 /** The group in the switcher, whatever the membership's status. */

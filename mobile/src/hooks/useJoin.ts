@@ -1,9 +1,11 @@
 import { SECOND_MS, type JoinPreview, type JoinRequest, type Membership } from "@lullakin/contract";
+import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { RequestFailure } from "../api/failure";
 import { postJoin, postJoinPreview } from "../api/joining";
 import { keepJoinLock, loadJoinLock, useJoinLocks } from "../stores/joinLock";
 import { useAction, type Action } from "./useAction";
+import { cacheMyGroup } from "./useGroups";
 import { useMe } from "./useMe";
 import { useNow } from "./useNow";
 
@@ -25,9 +27,15 @@ export function usePreviewJoin(): Action<string, JoinPreview> {
   return useAction((code: string) => notingLock(id, postJoinPreview(code)), []);
 }
 
-export function useJoinGroup(): Action<JoinRequest, Membership> {
+export function useJoinGroup(groupName: string): Action<JoinRequest, Membership> {
   const { id } = useMe();
-  return useAction((joinRequest: JoinRequest) => notingLock(id, postJoin(joinRequest)), ["groups"]);
+  const client = useQueryClient();
+  async function joinGroup(joinRequest: JoinRequest): Promise<Membership> {
+    const membership = await notingLock(id, postJoin(joinRequest));
+    cacheMyGroup(client, { id: membership.groupId, name: groupName, membership });
+    return membership;
+  }
+  return useAction(joinGroup, ["groups"]);
 }
 
 /** Counts down while Join is locked; 0 when it is open. */

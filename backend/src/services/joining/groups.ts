@@ -1,4 +1,4 @@
-import type { Group, GroupChanges, NewGroup, Role } from "@lullakin/contract";
+import type { CreatedGroup, Group, GroupChanges, NewGroup, Role } from "@lullakin/contract";
 import { and, eq, isNull } from "drizzle-orm";
 import type { Context } from "../../context";
 import type { Database } from "../../database/connection";
@@ -10,6 +10,7 @@ import { memberships } from "../../models/memberships";
 import { Refusal } from "../../utils/refusal";
 import { lockAccount, lockGroup, readGroup } from "../access";
 import { signalGroup, signalPeople } from "../broadcast";
+import { presentMembership } from "../members/records";
 import type { Caller } from "../signIn/sessions";
 import { issueInviteCode } from "./inviteCodes";
 
@@ -36,7 +37,7 @@ export function showGroup(context: Context, caller: Caller, groupId: string): Pr
   return presentGroup(context, context.db, groupId, readGroup(caller, groupId).role);
 }
 
-export function foundGroup(context: Context, userId: string, input: NewGroup): Promise<Group> {
+export function createGroup(context: Context, userId: string, input: NewGroup): Promise<CreatedGroup> {
   return transact(context, async (tx) => {
     await lockAccount(tx, userId);
     const { id } = onlyRow(
@@ -45,12 +46,15 @@ export function foundGroup(context: Context, userId: string, input: NewGroup): P
         .values({ ...input, createdBy: userId, createdAt: tx.now })
         .returning(),
     );
-    await tx.db
-      .insert(memberships)
-      .values({ groupId: id, userId, role: "guardian", status: "active", requestedAt: tx.now, joinedAt: tx.now });
+    const membership = onlyRow(
+      await tx.db
+        .insert(memberships)
+        .values({ groupId: id, userId, role: "guardian", status: "active", requestedAt: tx.now, joinedAt: tx.now })
+        .returning(),
+    );
     await issueInviteCode(tx, id, userId);
     signalPeople(tx, [userId], null, ["groups"]);
-    return presentGroup(context, tx.db, id, "guardian");
+    return { group: await presentGroup(context, tx.db, id, "guardian"), membership: presentMembership(membership) };
   });
 }
 

@@ -1,4 +1,4 @@
-import { INVITE_CODE_LENGTH, typedCharacters } from "@lullakin/contract";
+import { INVITE_ALPHABET, INVITE_CODE_LENGTH, typedCharacters } from "@lullakin/contract";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
@@ -28,13 +28,20 @@ export function CodeBoxes({ text, invalid, onChange, onSubmit }: Props): ReactNo
   const characters = typedCharacters(text);
   const fits = characters.length <= INVITE_CODE_LENGTH;
   const cursor = focused ? Math.min(characters.length, INVITE_CODE_LENGTH - 1) : -1;
+  const invalidIndex = characters.findIndex((character) => !INVITE_ALPHABET.includes(character));
+
+  function getBorderColor(index: number): string {
+    // One impossible character is marked alone; any other error concerns the whole code.
+    if (invalid && (invalidIndex === -1 || index === invalidIndex)) return colors.danger;
+    return index === cursor ? colors.brand : colors.outline;
+  }
 
   return (
     <View>
       {fits && (
         <Row gap={isCompact ? "xs" : "sm"} aria-hidden>
           {Array.from({ length: INVITE_CODE_LENGTH }, (_, index) => {
-            const borderColor = invalid ? colors.danger : index === cursor ? colors.brand : colors.outline;
+            const borderColor = getBorderColor(index);
             return (
               <View
                 key={index}

@@ -18,7 +18,7 @@ import { JoinSetback, verdictOf } from "./JoinSetback";
 
 export function JoinForm({ code, preview }: { code: string; preview: JoinPreview }): ReactNode {
   const { t } = useTranslation(["joining", "common"]);
-  const join = useJoinGroup();
+  const join = useJoinGroup(preview.groupName);
   const lockedMs = useLockedMs();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(joinRequestSchema),

@@ -5,7 +5,6 @@ import { Button } from "../../components/Button";
 import { BackHeader } from "../../components/Headers";
 import { IconTile } from "../../components/Icon";
 import { Column } from "../../components/Layout";
-import { Notice } from "../../components/Notice";
 import { Explainer, Spinner } from "../../components/Placeholders";
 import { Screen } from "../../components/Screen";
 import { Words } from "../../components/Words";

@@ -7,6 +7,7 @@ import { Card } from "../../components/Card";
 import { Column } from "../../components/Layout";
 import { ListRow } from "../../components/ListRow";
 import { Words } from "../../components/Words";
+import { useIsCompact } from "../../hooks/useIsCompact";
 import { useNow } from "../../hooks/useNow";
 import { space } from "../../theme/scales";
 import { agoLabel } from "../../utils/time";
@@ -23,6 +24,7 @@ interface Props {
 
 export function RequestCard({ request, approving, declining, onApprove, onDecline }: Props): ReactNode {
   const { t } = useTranslation("members");
+  const isCompact = useIsCompact();
   const now = useNow();
   const { displayName: name, email, note } = request;
   const otherRole = request.role === "guardian" ? "babysitter" : "guardian";
@@ -31,7 +33,7 @@ export function RequestCard({ request, approving, declining, onApprove, onDeclin
   return (
     <Card>
       <ListRow
-        leading={<Avatar person={request} tone="warning" />}
+        leading={!isCompact && <Avatar person={request} tone="warning" />}
         title={name}
         detail={agoLabel(request.requestedAt, now)}
         trailing={<RoleBadge role={request.role} />}

@@ -65,7 +65,7 @@ export function OnboardingScreen(): ReactNode {
       <Column style={{ marginVertical: space.lg }}>
         <ProfilePhotoPicker />
       </Column>
-      <Column style={{ marginTop: "auto" }}>
+      <Column>
         <Words size="caption" color="soft" centered>
           {t("onboarding.signedInAs", { email: authSubject })}
         </Words>
