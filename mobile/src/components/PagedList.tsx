@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import type { PagedRead } from "../hooks/useRead";
 import { space } from "../theme/scales";
 import { Button } from "./Button";
+import { ListScrollView } from "./ListScrollView";
 import { Loaded } from "./Placeholders";
 import { RestWhenCovered } from "./RestWhenCovered";
 import { FLOATING_CLEARANCE } from "./Screen";
@@ -40,6 +41,7 @@ export function PagedList<Item extends { id: string }>({ read, draw, header, emp
         onEndReachedThreshold={1}
         // Left on, it hides an item that arrives at the top.
         maintainVisibleContentPosition={{ disabled: true }}
+        renderScrollComponent={ListScrollView}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

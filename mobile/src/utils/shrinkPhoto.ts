@@ -7,7 +7,7 @@ export interface LocalPhoto extends PhotoSize {
 }
 
 // As a JPEG, their transparent parts would turn black on Android and in browsers. The server makes them white.
-const MAY_BE_TRANSPARENT = /png|gif|webp|svg/;
+const MAY_BE_TRANSPARENT = /png|gif|webp|svg|avif|tiff/;
 
 /** Fits a picked photo within a square. Every picker reports the size as seen, after any rotation. */
 export async function shrinkPhoto(picked: ImagePickerAsset, side: number): Promise<LocalPhoto> {
