@@ -22,7 +22,9 @@ async function swipeLeft(page, row) {
 
 test("the inbox opens when its swipe chunk cannot be downloaded", async ({ phone, stack }) => {
   const page = await phone((await stack.family()).mia, "/health");
-  await page.context().route(/motion-|service-worker/, (route) => route.abort());
+  // Without a service worker, the chunk cannot come from the precache.
+  await page.addInitScript(() => Reflect.deleteProperty(Navigator.prototype, "serviceWorker"));
+  await page.route("**/motion-*.js", (route) => route.abort());
   await page.goto("/home/inbox");
   await expect(shown(page, "Nothing here yet")).toBeVisible();
   await inspect(page, "inbox-empty");

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { useIsCompact } from "../hooks/useIsCompact";
 import type { Tone } from "../theme/palettes";
 import { corner, space } from "../theme/scales";
 import { useLook } from "../theme/useLook";
@@ -7,8 +8,9 @@ import { Icon, type IconName } from "./Icon";
 import { Touchable, type PressHandler } from "./Touchable";
 import { Words } from "./Words";
 
-/** The row does not scroll away, so its text is capped to leave room for the content and the keyboard. */
+// The row does not scroll away, so its text is capped to leave room for the content and the keyboard.
 const MAX_FONT_SCALE = 1.5;
+const MAX_LINE_COUNT = 3;
 
 export interface BannerAction {
   /** Appended to the row's accessibility label. */
@@ -28,14 +30,21 @@ interface Props {
 /** A compact, pressable status line under a screen's header. */
 export function BannerRow({ tone, icon, title, detail, action }: Props): ReactNode {
   const { colors } = useLook();
+  const isCompact = useIsCompact();
   return (
     <Touchable
       label={[title, detail, action.label].filter(Boolean).join(" ")}
       onPress={action.onPress}
       style={[styles.row, { backgroundColor: colors[`${tone}Tint`] }]}
     >
-      <Icon name={icon} color={tone} />
-      <Words size="caption" color={tone} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.text}>
+      {!isCompact && <Icon name={icon} color={tone} />}
+      <Words
+        size="caption"
+        color={tone}
+        numberOfLines={MAX_LINE_COUNT}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.text}
+      >
         <Words size="label" color={tone} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {title}
         </Words>

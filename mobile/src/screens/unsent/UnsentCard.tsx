@@ -1,6 +1,7 @@
 import { setStringAsync } from "expo-clipboard";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { IconButton } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { DeliveryMark, DiscardButton } from "../../components/DeliveryMark";
@@ -43,11 +44,15 @@ export function UnsentCard({ item }: { item: OutboxItem }): ReactNode {
         {text ? <IconButton label={t("copy")} icon="copy-outline" color="soft" onPress={copy} /> : null}
       </Row>
       {text ? <Words selectable>{text}</Words> : null}
-      {photo && <UnsentPhoto photo={photo} />}
+      {photo && (
+        <Column style={styles.thumbnail}>
+          <UnsentPhoto photo={photo} />
+        </Column>
+      )}
       {needsAttention(item) ? (
         <DeliveryMark item={item} />
       ) : (
-        <Row wrap style={{ justifyContent: "space-between" }}>
+        <Row wrap style={styles.statusRow}>
           <DeliveryMark item={item} />
           <DiscardButton item={item} />
         </Row>
@@ -55,3 +60,8 @@ export function UnsentCard({ item }: { item: OutboxItem }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  thumbnail: { maxWidth: 140 },
+  statusRow: { justifyContent: "space-between" },
+});
