@@ -6,11 +6,11 @@ import { STATUS_TONES } from "./statusTones";
 
 type Times = Span | Pick<Assignment, keyof Span>;
 
-/** "15:30–18:00", or "20:00–Sun 06:00" when it ends on another day. */
+/** "15:30–18:00", or "20:00–Sun 06:00" when it runs past midnight. */
 export function hoursLabel({ startAt, endAt }: Times): string {
   const end = localTime(endAt);
   const clocks = { start: clockLabel(startAt), end: clockLabel(endAt) };
-  return end.hasSame(localTime(startAt), "day")
+  return end.minus({ milliseconds: 1 }).hasSame(localTime(startAt), "day")
     ? i18n.t("assignments:hours", clocks)
     : i18n.t("assignments:hoursOvernight", { ...clocks, weekday: end.toLocaleString({ weekday: "short" }) });
 }
