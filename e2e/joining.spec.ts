@@ -63,6 +63,16 @@ test("a link gets someone with nothing installed in with five buttons, through a
   expect(buttonsPressed).toBe(5);
 });
 
+test("at 200% zoom on a phone, the preview shows who invited and its button without scrolling", async ({
+  phone,
+  stack,
+}) => {
+  const { group } = await stack.family();
+  const page = await phone(await stack.signUp("Ruth"), group.inviteUrl, { viewport: { width: 195, height: 360 } });
+  await expect(shown(page, "Invited by Nora")).toBeInViewport({ ratio: 1 });
+  await expect(button(page, "Join group")).toBeInViewport({ ratio: 1 });
+});
+
 test("a link never joins by itself, and offers a member their group", async ({ phone, stack }) => {
   const { group, mia } = await stack.family();
   const ruth = await stack.signUp("Ruth");
