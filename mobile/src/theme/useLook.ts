@@ -1,20 +1,13 @@
-import { useSyncExternalStore } from "react";
 import { Appearance } from "react-native";
+import { create } from "zustand";
 import { useTier } from "../stores/tier";
 import { THEMES, type Look } from "./themes";
 
-function subscribeToColorScheme(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
-
-function getColorScheme(): "light" | "dark" {
-  return Appearance.getColorScheme() === "dark" ? "dark" : "light";
-}
+// One shared value. If each component reads the color scheme itself, some miss a change in react-native-web.
+const useIsDark = create<boolean>(() => Appearance.getColorScheme() === "dark");
+Appearance.addChangeListener(({ colorScheme }) => useIsDark.setState(colorScheme === "dark"));
 
 export function useLook(): Look {
   const themeId = useTier((tier) => tier.themeId);
-  // Not useColorScheme: in react-native-web it misses a change between render and subscription.
-  const scheme = useSyncExternalStore(subscribeToColorScheme, getColorScheme);
-  return THEMES[themeId][scheme];
+  return THEMES[themeId][useIsDark() ? "dark" : "light"];
 }
