@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+import { executeSql } from "../backend/tests/support/scratchDatabase";
 import { startDatabaseProxy } from "./support/databaseProxy";
 import { expect, test } from "./support/fixtures";
 import { fetchStatus } from "./support/processes";
@@ -10,6 +12,8 @@ let stack, proxy, servers, family;
 
 const addProxiedServer = () => stack.addServer({ DATABASE_URL: proxy.url, API_RATE_LIMIT: "100000" });
 const getHealthStatuses = () => Promise.all(servers.map(({ url }) => fetchStatus(`${url}/health`)));
+const findBlockedQueries = () =>
+  stack.query("select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))");
 const readLogs = () => stack.servers.map(({ output }) => output).join("");
 const countMailFailures = () => readLogs().split('"job":"mailUnread"').length - 1;
 
@@ -65,6 +69,22 @@ test("an open app receives the other server's changes after each database outage
   }
 });
 
+test("a database outage during a job crashes no server", async () => {
+  // The row lock keeps the job running until the outage.
+  await stack.query("begin");
+  await stack.query("select from groups for update");
+  const payload = JSON.stringify({ id: randomUUID(), groupId: family.group.id });
+  await executeSql(stack.database.url, `select graphile_worker.add_job('expireAssignment', '${payload}')`);
+  await expect.poll(findBlockedQueries).not.toHaveLength(0);
+
+  proxy.disableConnections();
+  await expect.poll(readLogs).toContain("job runner failed and will be restarted");
+  proxy.enableConnections();
+  await stack.query("commit");
+
+  await expect.poll(getHealthStatuses).toEqual([200, 200]);
+});
+
 test("a mail that failed during an SMTP outage is sent after it", async () => {
   await stack.mailbox.stop();
   const initialFailureCount = countMailFailures();
@@ -84,9 +104,7 @@ test("SIGTERM completes the in-flight request before the process exits", async (
   await stack.query("begin");
   await stack.query("select from groups for update");
   const blockedRequest = postAssignment(servers[0], family, "drain");
-  await expect
-    .poll(() => stack.query("select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))"))
-    .not.toHaveLength(0);
+  await expect.poll(findBlockedQueries).not.toHaveLength(0);
 
   const exitCode = servers[0].stop("SIGTERM");
   await expect.poll(getHealthStatuses).toEqual([null, 200]);

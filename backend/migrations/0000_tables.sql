@@ -308,6 +308,7 @@ CREATE UNIQUE INDEX "change_requests_one_pending" ON "change_requests" USING btr
 CREATE INDEX "change_requests_assignment_id_index" ON "change_requests" USING btree ("assignment_id");--> statement-breakpoint
 CREATE INDEX "change_requests_group_id_status_index" ON "change_requests" USING btree ("group_id","status");--> statement-breakpoint
 CREATE INDEX "comments_post_id_created_at_id_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "invite_codes_group_id_index" ON "invite_codes" USING btree ("group_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invite_codes_one_current" ON "invite_codes" USING btree ("group_id") WHERE replaced_at is null;--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint

@@ -1,24 +1,19 @@
 import { once } from "node:events";
 import { createServer, type Server } from "node:http";
 import type { AddressInfo } from "node:net";
-import { run } from "graphile-worker";
 import { RateLimiterMemory } from "rate-limiter-flexible";
 import { assembleApp, type Extension } from "./app";
 import type { Context, LiveServer, Parts } from "./context";
-import { openPool, wrapConnection } from "./database/connection";
+import { openPool, openRequestPool, wrapConnection } from "./database/connection";
 import { migrateDatabase } from "./database/migrate";
-import { jobRunnerOptions } from "./jobs/runner";
 import { acceptConnections } from "./realtime/connections";
 import { openRelay } from "./realtime/relay";
 
-export interface Stoppable {
-  /** Finishes the work in hand, then lets go of every connection. */
-  stop(): Promise<void>;
-}
-
-export interface RunningServer extends Stoppable {
+export interface RunningServer {
   context: Context;
   port: number;
+  /** Completes in-flight requests, then closes every connection. */
+  stop(): Promise<void>;
 }
 
 const DRAIN_TIMEOUT_MS = 5000;
@@ -37,10 +32,10 @@ async function drainConnections(listener: Server, io: LiveServer): Promise<void>
 /** Migrates the database, then serves HTTP and sockets. */
 export async function launchServer(parts: Parts, extend?: Extension): Promise<RunningServer> {
   const { settings, logger } = parts;
-  const pool = openPool(settings.databaseUrl, 10, logger);
+  const pool = openRequestPool(settings.databaseUrl, logger);
   await migrateDatabase(pool, settings.migrationsFolder);
 
-  const relayPool = openPool(settings.databaseUrl, 3, logger);
+  const relayPool = openPool({ connectionString: settings.databaseUrl, max: 3 }, logger);
   const context: Context = {
     ...parts,
     pool,
@@ -59,18 +54,6 @@ export async function launchServer(parts: Parts, extend?: Extension): Promise<Ru
     async stop() {
       await drainConnections(listener, context.io);
       await Promise.all([pool.end(), relayPool.end()]);
-    },
-  };
-}
-
-/** Works through the durable job queue: reminders, expiry, mail and sweeps. */
-export async function launchJobs(context: Context): Promise<Stoppable> {
-  const pool = openPool(context.settings.databaseUrl, 4, context.logger);
-  const runner = await run(jobRunnerOptions(context, pool));
-  return {
-    async stop() {
-      await runner.stop();
-      await pool.end();
     },
   };
 }

@@ -4,7 +4,8 @@ import { config as loadDotenv } from "dotenv";
 import { destination } from "pino";
 import { readEnvironment } from "./config/environment";
 import { buildLogger } from "./config/logger";
-import { launchJobs, launchServer } from "./launch";
+import { runJobs } from "./jobs/supervisor";
+import { launchServer } from "./launch";
 import { smtpMailer } from "./mail/smtpMailer";
 
 function giveUp(problems: string[]): never {
@@ -29,9 +30,11 @@ const server = await launchServer({
 }).catch(({ syscall, message, code }: NodeJS.ErrnoException) =>
   giveUp([`Check ${syscall === "listen" ? "PORT" : "DATABASE_URL"}: ${message || code}`]),
 );
-const jobs = await launchJobs(server.context);
+const jobsController = new AbortController();
+const jobsStopped = runJobs(server.context, jobsController.signal);
 logger.info({ port: server.port }, "listening");
 
 await Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);
-await jobs.stop();
+jobsController.abort();
+await jobsStopped;
 await server.stop();

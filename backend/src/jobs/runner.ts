@@ -8,6 +8,8 @@ import { ossJobs } from "./oss";
 import { signInJobs } from "./signIn";
 import type { TimedWork } from "./task";
 
+export const JOB_CONCURRENCY = 4;
+
 const allWork: TimedWork[] = [
   ...assignmentJobs,
   ...inboxJobs,
@@ -29,9 +31,18 @@ async function attempt(context: Context, work: TimedWork, payload: unknown): Pro
 export function jobRunnerOptions(context: Context, pgPool: Pool): RunnerOptions {
   return {
     pgPool,
-    concurrency: 4,
+    concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
-    preset: { worker: { useNodeTime: true } },
+    preset: {
+      worker: {
+        useNodeTime: true,
+        // Without batching, a failure to record a job's result is an unhandled rejection that ends the process.
+        completeJobBatchDelay: 0,
+        failJobBatchDelay: 0,
+        // Every inserted job would trigger a fetch, although almost all are due minutes or days later.
+        localQueue: { size: JOB_CONCURRENCY, refetchDelay: { durationMs: 1000, maxAbortThreshold: Infinity } },
+      },
+    },
     logger: new Logger(() => (level, _message, meta) => {
       if (String(level) === "error") context.logger.warn({ fault: meta?.error }, "job queue fault");
     }),

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { instantColumn } from "./columns";
 import { groups } from "./groups";
 import { users } from "./users";
@@ -17,6 +17,7 @@ export const inviteCodes = pgTable(
     replacedAt: instantColumn(),
   },
   (table) => [
+    index().on(table.groupId),
     uniqueIndex("invite_codes_one_current")
       .on(table.groupId)
       .where(sql`replaced_at is null`),

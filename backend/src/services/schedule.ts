@@ -33,8 +33,11 @@ export async function scheduleJob<Payload>(
   await addJob(db).execute({ name, payload: JSON.stringify(payload), runAt, key: key ?? null });
 }
 
-// Must exceed CLAIM_MS in inbox/unreadMail.ts, or the repeated job skips the mail that its first run claimed.
-const JOB_LOCK_TIMEOUT_MS = 15 * MINUTE_MS;
+export async function cancelJob({ db }: Transaction, key: string): Promise<void> {
+  await db.execute(sql`select graphile_worker.remove_job(${key})`);
+}
+
+const JOB_LOCK_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** Unlocks the jobs of workers that exceeded JOB_LOCK_TIMEOUT_MS. graphile-worker's own timeout is 4 hours. */
 export async function unlockStaleJobs({ db, clock }: Context): Promise<void> {

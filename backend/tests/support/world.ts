@@ -146,7 +146,9 @@ export class World {
   async runDueJobs() {
     jest.useFakeTimers({ now: this.time, doNotFake: [...ALL_BUT_DATE] });
     try {
-      await runOnce(jobRunnerOptions(this.context, this.context.pool));
+      // With the local queue, runOnce would skip the jobs that other jobs add.
+      const preset = { worker: { useNodeTime: true } };
+      await runOnce({ ...jobRunnerOptions(this.context, this.context.pool), preset });
     } finally {
       jest.useRealTimers();
     }

@@ -4,7 +4,8 @@ import { createRequire } from "node:module";
 import { createServer } from "node:net";
 import path from "node:path";
 import { buildLogger } from "@lullakin/backend/src/config/logger";
-import { launchJobs, launchServer } from "@lullakin/backend/src/launch";
+import { runJobs } from "@lullakin/backend/src/jobs/supervisor";
+import { launchServer } from "@lullakin/backend/src/launch";
 import { APP_SCHEME } from "@lullakin/contract";
 import { DEFAULT_DATABASE_URL, ensureDatabase } from "./database";
 import { DevMailbox } from "./mailbox";
@@ -59,7 +60,8 @@ const server = await launchServer(
   },
   devRoutes(mailbox),
 );
-const jobs = await launchJobs(server.context);
+const jobsController = new AbortController();
+const jobsStopped = runJobs(server.context, jobsController.signal);
 await addSampleFamily(server.context, serverUrl);
 
 const reach = HOST === "localhost" || HOST === "127.0.0.1" ? "--localhost" : "--lan";
@@ -92,6 +94,7 @@ Lullakin is starting; the first page takes about half a minute. Ctrl-C stops it.
 // npm passes Ctrl-C on a second time, so the handlers stay in place.
 for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => expo.kill());
 await once(expo, "exit");
-await jobs.stop();
+jobsController.abort();
+await jobsStopped;
 await server.stop();
 process.exit(expo.exitCode ?? 0);

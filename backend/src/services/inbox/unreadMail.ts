@@ -1,4 +1,4 @@
-import { MINUTE_MS, NOTIFICATION_KINDS, REMINDER_LEAD_MS, wantsMail, type InboxEntry } from "@lullakin/contract";
+import { NOTIFICATION_KINDS, REMINDER_LEAD_MS, wantsMail, type InboxEntry } from "@lullakin/contract";
 import { and, eq, gt, isNull, lte } from "drizzle-orm";
 import type { Context } from "../../context";
 import { entryLetter } from "../../mail/entryLetter";
@@ -9,9 +9,7 @@ import { groups } from "../../models/groups";
 import { notifications } from "../../models/notifications";
 import { users } from "../../models/users";
 import { findEntry } from "./entries";
-
-/** Longer than a send can take, and shorter than the queue waits to rerun the job of a server that died. */
-const CLAIM_MS = 10 * MINUTE_MS;
+import { claimMail, releaseMailClaim } from "./mailClaims";
 
 async function isStillNews({ db, clock }: Context, entry: InboxEntry): Promise<boolean> {
   if (entry.gone) return false;
@@ -48,25 +46,16 @@ async function mailOwedFor(context: Context, id: string): Promise<Mail | null> {
 }
 
 async function mailEntry(context: Context, id: string): Promise<void> {
-  const { db, mailer } = context;
-  const now = context.clock.now();
-  const claimedUntil = new Date(now.getTime() + CLAIM_MS);
-  // Putting the due time off claims the entry. A row lock would hold up the group's writes while SMTP is slow.
-  const claim = await db
-    .update(notifications)
-    .set({ mailDueAt: claimedUntil })
-    .where(and(eq(notifications.id, id), isNull(notifications.readAt), lte(notifications.mailDueAt, now)));
-  if (!claim.rowCount) return;
-
-  const stillClaimed = and(eq(notifications.id, id), eq(notifications.mailDueAt, claimedUntil));
+  const claim = await claimMail(context, id);
+  if (!claim) return;
   try {
     const mail = await mailOwedFor(context, id);
-    if (mail) await mailer.send(mail);
-  } catch (fault) {
-    await db.update(notifications).set({ mailDueAt: now }).where(stillClaimed);
-    throw fault;
+    if (mail) await context.mailer.send(mail);
+  } catch (error) {
+    await releaseMailClaim(context, claim, { mailDueAt: context.clock.now() });
+    throw error;
   }
-  await db.update(notifications).set({ mailDueAt: null }).where(stillClaimed);
+  await releaseMailClaim(context, claim, { mailDueAt: null });
 }
 
 /** Mails those of the entries that are still unread. A failure is thrown last, so that it holds up nobody else. */
