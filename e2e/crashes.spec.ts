@@ -1,4 +1,5 @@
-import { test as base, expect, signedInStorage } from "./support/fixtures";
+import { test as base, expect } from "./support/fixtures";
+import { buildStorageState } from "./support/storageState";
 import { button, inspect, press, shown } from "./support/screen";
 import { startSentryMock } from "./support/sentryMock";
 
@@ -7,7 +8,7 @@ const test = base.extend({
   reporting: async ({ browser, stack }, use) => {
     const sentry = await startSentryMock();
     const [server, family] = await Promise.all([stack.addServer({ SENTRY_DSN: sentry.dsn }), stack.family()]);
-    const storageState = signedInStorage(server.url, family.nora);
+    const storageState = buildStorageState(server.url, family.nora);
     const context = await browser.newContext({ baseURL: server.url, storageState });
     await use({ sentry, page: await context.newPage(), ...family });
     await context.close();
@@ -86,7 +87,7 @@ test("without a DSN, Sentry is never loaded, and a saved answer that crashes is 
   stack,
 }) => {
   const { nora } = await stack.family();
-  const context = await browser.newContext({ baseURL: stack.url, storageState: signedInStorage(stack.url, nora) });
+  const context = await browser.newContext({ baseURL: stack.url, storageState: buildStorageState(stack.url, nora) });
   const page = await context.newPage();
   const scripts = [];
   page.on("response", (answer) => answer.url().endsWith(".js") && scripts.push(answer.text()));

@@ -11,8 +11,6 @@ type OpenPhone = (
 // Chromium itself reports every refused or failed request on the console.
 const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
 
-export { buildStorageState as signedInStorage };
-
 export const test = base.extend<{ phone: OpenPhone }, { stack: Stack }>({
   stack: [
     async ({ browserName: _browserName }, use) => {

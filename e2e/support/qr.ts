@@ -1,18 +1,25 @@
+import { readFileSync } from "node:fs";
 import { writeFile } from "node:fs/promises";
-import jsQR from "jsqr";
 import QRCode from "qrcode";
 import sharp from "sharp";
+import { prepareZXingModule, readBarcodes } from "zxing-wasm/reader";
+
+// Without wasmBinary, the library downloads its decoder from a CDN.
+prepareZXingModule({ overrides: { wasmBinary: readFileSync(require.resolve("zxing-wasm/reader/zxing_reader.wasm")) } });
 
 /** Decodes a dark-on-light QR, and measures the white border to its left in modules. */
 export async function decodeQr(image: Buffer | string) {
   const { data, info } = await sharp(image).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
-  const qr = jsQR(new Uint8ClampedArray(data), info.width, info.height, { inversionAttempts: "dontInvert" });
-  const { topLeftCorner, topRightCorner } = qr.location;
-  const modulePixels = (topRightCorner.x - topLeftCorner.x) / (17 + 4 * qr.version);
-  const row = Math.round(topLeftCorner.y + 3 * modulePixels) * info.width;
-  let edge = Math.round(topLeftCorner.x) - 2;
-  while (edge > 0 && data[(row + edge - 1) * 4] === 255) edge--;
-  return { text: qr.data, borderModules: (topLeftCorner.x - edge) / modulePixels };
+  const [qr] = await readBarcodes(
+    { data, width: info.width, height: info.height },
+    { formats: ["QRCode"], tryInvert: false },
+  );
+  const { topLeft, topRight } = qr.position;
+  const modulePixels = (topRight.x - topLeft.x) / (17 + 4 * Number(qr.version));
+  const rowOffset = Math.round(topLeft.y + 3 * modulePixels) * info.width;
+  let borderStartX = topLeft.x - 2;
+  while (borderStartX > 0 && data[(rowOffset + borderStartX - 1) * 4] === 255) borderStartX--;
+  return { text: qr.text, borderModules: (topLeft.x - borderStartX) / modulePixels };
 }
 
 /** Writes a one-frame video of a QR for Chromium's fake camera. */
