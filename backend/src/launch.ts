@@ -1,11 +1,12 @@
 import { once } from "node:events";
-import { createServer, type Server } from "node:http";
+import type { Server } from "node:http";
 import type { AddressInfo } from "node:net";
 import { RateLimiterMemory } from "rate-limiter-flexible";
 import { assembleApp, type Extension } from "./app";
 import type { Context, LiveServer, Parts } from "./context";
 import { openPool, openRequestPool, wrapConnection } from "./database/connection";
 import { migrateDatabase } from "./database/migrate";
+import { createHttpServer } from "./httpServer";
 import { acceptConnections } from "./realtime/connections";
 import { openRelay } from "./realtime/relay";
 
@@ -43,7 +44,7 @@ export async function launchServer(parts: Parts, extend?: Extension): Promise<Ru
     io: await openRelay(parts, relayPool),
     accountLimiter: new RateLimiterMemory({ points: settings.apiRateLimit, duration: 60 }),
   };
-  const listener = createServer(assembleApp(context, extend));
+  const listener = createHttpServer(assembleApp(context, extend));
   context.io.attach(listener);
   acceptConnections(context);
   await once(listener.listen(settings.port, settings.host), "listening");

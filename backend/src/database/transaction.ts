@@ -18,10 +18,10 @@ export async function transact<Result>(context: Context, work: (tx: Transaction)
   const db = wrappers.get(client) ?? wrapConnection(client);
   wrappers.set(client, db);
   const effects: (() => void)[] = [];
+  const tx: Transaction = { context, db, now: context.clock.now(), afterCommit: (effect) => effects.push(effect) };
   let result: Result;
   try {
-    await client.query("begin");
-    result = await work({ context, db, now: context.clock.now(), afterCommit: (effect) => effects.push(effect) });
+    [, result] = await Promise.all([client.query("begin"), work(tx)]);
     await client.query("commit");
   } catch (fault) {
     await client.query("rollback").then(

@@ -89,8 +89,12 @@ export async function lockAccount({ db }: Transaction, userId: string): Promise<
 }
 
 const isTheGroup = eq(groups.id, sql.placeholder("groupId"));
-const shareGroup = prepared((db) => db.select({ id: groups.id }).from(groups).where(isTheGroup).for("key share"));
-const seizeGroup = prepared((db) => db.select({ id: groups.id }).from(groups).where(isTheGroup).for("update"));
+const selectGroupForShare = prepared((db) =>
+  db.select({ id: groups.id }).from(groups).where(isTheGroup).for("key share"),
+);
+const selectGroupForUpdate = prepared((db) =>
+  db.select({ id: groups.id }).from(groups).where(isTheGroup).for("update"),
+);
 const selectRoster = prepared((db) =>
   db
     .select({ userId: memberships.userId, role: memberships.role })
@@ -104,9 +108,13 @@ export async function lockRoster(
   groupId: string,
   { exclusive }: DoorOptions = {},
 ): Promise<Roster> {
-  await (exclusive ? seizeGroup : shareGroup)(db).execute({ groupId });
-  // A statement of its own, so that it sees whatever the lock waited for.
-  return { groupId, members: await selectRoster(db).execute({ groupId }) };
+  const selectGroupWithLock = exclusive ? selectGroupForUpdate : selectGroupForShare;
+  // Two statements, so that the second takes its snapshot after the first has acquired the lock.
+  const [, members] = await Promise.all([
+    selectGroupWithLock(db).execute({ groupId }),
+    selectRoster(db).execute({ groupId }),
+  ]);
+  return { groupId, members };
 }
 
 export async function lockGroup(
@@ -127,9 +135,11 @@ export async function lockRecord<Table extends GroupTable>(
   options: DoorOptions = {},
 ): Promise<{ record: Table["$inferSelect"]; access: WriteAccess }> {
   const owner = existing(await selectRecordGroupId(tx.db, table).execute({ id }));
-  const access = await lockGroup(tx, userId, String(owner.groupId), options);
-  const record = existing(await selectRecordForUpdate(tx.db, table).execute({ id }));
-  return { record, access };
+  const [access, records] = await Promise.all([
+    lockGroup(tx, userId, String(owner.groupId), options),
+    selectRecordForUpdate(tx.db, table).execute({ id }),
+  ]);
+  return { record: existing(records), access };
 }
 
 export function roleIn({ members }: Roster, userId: string): Role | undefined {

@@ -3,11 +3,12 @@ import { and, eq, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { brokeConstraint, onlyRow, prepared } from "../../database/statements";
 import { transact, type Transaction } from "../../database/transaction";
-import { messages } from "../../models/messages";
+import { messages, type MessageRow } from "../../models/messages";
 import { threads } from "../../models/threads";
-import { everyoneIn, lockGroup } from "../access";
+import { everyoneIn, lockGroup, type Roster } from "../access";
 import { emitTo, signalGroup } from "../broadcast";
 import { notify } from "../inbox/notify";
+import type { PersonRow } from "../personColumns";
 import type { Caller } from "../signIn/sessions";
 import { presentMessage } from "./history";
 import { findThread } from "./subjects";
@@ -16,7 +17,7 @@ import { addUnread } from "./unread";
 const given = sql.placeholder;
 
 // Times never run backwards within a thread, even if two servers' clocks differ.
-const takeNextPlace = prepared((db) =>
+const incrementThreadSeq = prepared((db) =>
   db
     .insert(threads)
     .values({ id: given("threadId"), groupId: given("groupId"), lastSeq: 1, lastSentAt: given("now") })
@@ -44,15 +45,27 @@ const insertMessage = prepared((db) =>
     .returning(),
 );
 
+async function insertAndBroadcast(
+  tx: Transaction,
+  roster: Roster,
+  author: PersonRow,
+  values: Omit<MessageRow, "id" | "authorId">,
+): Promise<string> {
+  const row = onlyRow(await insertMessage(tx.db).execute({ ...values, authorId: author.id }));
+  emitTo(tx, everyoneIn(roster), "message:new", presentMessage(roster.groupId, row, author));
+  return row.id;
+}
+
 async function storeMessage(tx: Transaction, { user }: Caller, groupId: string, input: NewMessage): Promise<string> {
   const { threadId } = input;
   const access = await lockGroup(tx, user.id, groupId);
-  const place = onlyRow(await takeNextPlace(tx.db).execute({ threadId, groupId, now: tx.now }));
-  const row = onlyRow(await insertMessage(tx.db).execute({ ...input, ...place, authorId: user.id }));
-  await addUnread(tx, access, threadId);
-  emitTo(tx, everyoneIn(access), "message:new", presentMessage(groupId, row, user));
-  await notify(tx, everyoneIn(access), { kind: "messageSent", groupId, refId: threadId, actorId: user.id });
-  return row.id;
+  const { seq, sentAt } = onlyRow(await incrementThreadSeq(tx.db).execute({ threadId, groupId, now: tx.now }));
+  const [messageId] = await Promise.all([
+    insertAndBroadcast(tx, access, user, { ...input, seq, sentAt }),
+    addUnread(tx, access, threadId),
+    notify(tx, everyoneIn(access), { kind: "messageSent", groupId, refId: threadId, actorId: user.id }),
+  ]);
+  return messageId;
 }
 
 async function findOriginal(tx: Transaction, { user }: Caller, groupId: string, input: NewMessage): Promise<string> {

@@ -36,8 +36,8 @@ export async function lockOwnMembership(
 }
 
 export function signalMembership(tx: Transaction, roster: Roster, userId: string): void {
-  signalGroup(tx, roster, ["members"]);
   signalPeople(tx, [userId], null, ["groups"]);
+  signalGroup(tx, roster, ["members"]);
 }
 
 /** Saves a change, and tells the open apps of the group and of the person. */
@@ -47,7 +47,7 @@ export async function amendMembership(
   { id, userId }: MembershipRow,
   changes: Partial<MembershipRow>,
 ): Promise<Membership> {
-  const row = onlyRow(await tx.db.update(memberships).set(changes).where(eq(memberships.id, id)).returning());
+  const row = onlyRow(await tx.db.update(memberships).set(changes).where(eq(memberships.id, id)).returning().execute());
   signalMembership(tx, roster, userId);
   return presentMembership(row);
 }

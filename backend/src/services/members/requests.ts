@@ -19,8 +19,11 @@ export async function closeRequest(
   if (request.endReason === "declined") throw new Refusal("ALREADY_DECLINED");
   if (request.endReason === "withdrawn") throw new Refusal("REQUEST_WITHDRAWN");
   if (request.status !== "pending") throw new Refusal(request.endReason ? "NOT_A_MEMBER" : "ALREADY_APPROVED");
-  await settleNotifications(tx, { groupId: roster.groupId, kind: "joinRequested", refId: request.id });
-  return amendMembership(tx, roster, request, { ...outcome, note: null });
+  const [membership] = await Promise.all([
+    amendMembership(tx, roster, request, { ...outcome, note: null }),
+    settleNotifications(tx, { groupId: roster.groupId, kind: "joinRequested", refId: request.id }),
+  ]);
+  return membership;
 }
 
 export function approveRequest(
