@@ -95,8 +95,8 @@ test("the last mail tells how things stand, however often a sitter changes their
     await wait(world, 20 * SECOND_MS);
   }
   for (let step = 0; step < 6; step++) await wait(world, 20 * SECOND_MS);
-  const verbs = subjectsFor(nora).map((subject) => subject.split(" ")[2]);
-  expect(verbs).toEqual(["took", "released", "took", "released", "released", "took"]);
+  const verbs = subjectsFor(nora).map((subject) => subject.match(/took|no longer has/)[0]);
+  expect(verbs).toEqual(["took", "no longer has", "took", "no longer has", "no longer has", "took"]);
 });
 
 test("a proposed change is mailed only while it is pending", async () => {

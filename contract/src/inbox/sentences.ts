@@ -24,9 +24,10 @@ const SENTENCES: Record<NotificationKind, (slots: Slots) => string> = {
   memberLeft: ({ who, group }) => `${who} left ${group}.`,
   assignmentPosted: ({ who, assignment }) => `${who} posted an ${assignment}.`,
   assignmentTaken: ({ who, assignment }) => `${who} took the ${assignment}.`,
-  assignmentReleased: ({ who, assignment }) => `${who} released the ${assignment}.`,
+  // Both kinds are also sent when a guardian removes the taker, so neither says that the taker chose it.
+  assignmentReleased: ({ who, assignment }) => `${who} no longer has the ${assignment}. It is open again.`,
   assignmentReleasedLate: ({ who, assignment }) =>
-    `${who} released the ${assignment}, after it had started. Check that someone is with the children.`,
+    `${who} no longer has the ${assignment}, which has already started. Check that someone is with the children.`,
   assignmentCancelled: ({ who, assignment }) => `${who} cancelled the ${assignment}.`,
   assignmentExpired: ({ assignment }) => `Nobody took the ${assignment}.`,
   changeRequested: ({ who, assignment }) => `${who} proposed a change to the ${assignment}.`,

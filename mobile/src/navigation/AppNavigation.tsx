@@ -25,7 +25,7 @@ import {
   NewPostScreen,
   ProposeChangeScreen,
 } from "./lazyGroupScreens";
-import { linking, stateForPath } from "./linking";
+import { linking, buildNavigationState } from "./linking";
 import { rootNavigation, type RootRoutes } from "./routes";
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -33,7 +33,7 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 export function AppNavigation(): ReactNode {
   const { t } = useTranslation();
   const { colors, isDark } = useLook();
-  const [initialState] = useState(() => stateForPath(useIntendedPath.getState().path ?? "/"));
+  const [initialState] = useState(() => buildNavigationState(useIntendedPath.getState().path ?? "/"));
   const theme: Theme = { ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background: colors.page } };
 
   return (

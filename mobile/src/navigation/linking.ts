@@ -69,9 +69,16 @@ export const linking: LinkingOptions<RootRoutes> = {
   getInitialURL: () => null,
 };
 
-/** An unknown path leads to Home. */
-export function stateForPath(path: string): PartialState<NavigationState> {
-  return getStateFromPath(path, config) ?? { routes: [{ name: "Main" }] };
+/** Captures the parent's path for a settings subpage and for a form of one assignment. */
+const PARENT_PATH_PATTERN = /^(\/settings|\/assignments\/[^/?]+)\/\w/;
+
+/** Returns the stack for `path`, with the screen's parent beneath it so that Back works. An unknown path gives Home. */
+export function buildNavigationState(path: string): PartialState<NavigationState> {
+  const state = getStateFromPath(path, config);
+  if (!state) return { routes: [{ name: "Main" }] };
+  const parentPath = PARENT_PATH_PATTERN.exec(path)?.[1];
+  if (!parentPath) return state;
+  return { routes: [...buildNavigationState(parentPath).routes, ...state.routes.slice(-1)] };
 }
 
 /** The screen that a link points at; null for Home and for addresses that are no screen. */

@@ -6,7 +6,7 @@ import {
 } from "@react-navigation/native";
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 import { chooseGroup } from "../stores/session";
-import { stateForPath } from "./linking";
+import { buildNavigationState } from "./linking";
 
 /** Every tab's stack can hold these, so Back always returns to where one was opened from. */
 export type DetailRoutes = {
@@ -67,5 +67,5 @@ export const rootNavigation = createNavigationContainerRef<RootRoutes>();
 /** Switches to a group and shows one of its paths, leaving no screen of the last group behind. */
 export function openGroup(groupId: string, path: string = "/"): void {
   void chooseGroup(groupId);
-  rootNavigation.resetRoot(stateForPath(path));
+  rootNavigation.resetRoot(buildNavigationState(path));
 }
