@@ -4,29 +4,34 @@ import { button, field, goOffline, inspect, press, shown, signInByMail } from ".
 
 // Read once, so that a run across midnight computes the same dates throughout.
 const baseTime = DateTime.now().setZone("Europe/Oslo");
-const evening = (days, hour = 18) => baseTime.plus({ days }).set({ hour }).startOf("hour");
-const typed = (time) => time.toFormat("yyyy-MM-dd'T'HH:mm");
-const timeField = (page, label) => page.getByLabel(label, { exact: true });
+const getEveningTime = (days, hour = 18) => baseTime.plus({ days }).set({ hour }).startOf("hour");
+const formatInputValue = (time) => time.toFormat("yyyy-MM-dd'T'HH:mm");
+const getTimeField = (page, label) => page.getByLabel(label, { exact: true });
 
-async function post({ group, nora, child }, days = 3, fields = {}) {
-  const body = { childIds: [child.id], startAt: evening(days).toISO(), endAt: evening(days, 21).toISO(), ...fields };
+async function postAssignment({ group, nora, child }, days = 3, fields = {}) {
+  const body = {
+    childIds: [child.id],
+    startAt: getEveningTime(days).toISO(),
+    endAt: getEveningTime(days, 21).toISO(),
+    ...fields,
+  };
   const { assignment } = await nora.api("POST", `/groups/${group.id}/assignments`, body);
   return { ...assignment, path: `/assignments/${assignment.id}` };
 }
 
-function shift(stack, { id }, startHours, endHours) {
+function setAssignmentTimes(stack, { id }, startHours, endHours) {
   return stack.query(
     "update assignments set start_at = now() + $2 * interval '1 hour', end_at = now() + $3 * interval '1 hour' where id = $1",
     [id, startHours, endHours],
   );
 }
 
-async function inboxKinds(person) {
+async function getNotificationKinds(person) {
   return (await person.api("GET", "/notifications")).notifications.map(({ kind }) => kind);
 }
 
 /** Holds each request until all are on their way, then gives the winner's page and the loser's. */
-async function takeTogether(pages) {
+async function takeConcurrently(pages) {
   const held = [];
   for (const page of pages) await page.route("**/take", (route) => void held.push(route));
   await Promise.all(pages.map((page) => press(page, "Take")));
@@ -42,7 +47,7 @@ test("three people sign in; one makes a group and posts, two join and press Take
   phone,
   stack,
 }) => {
-  async function arrive(name, choice) {
+  async function signUpInBrowser(name, choice) {
     const page = await phone(null);
     await signInByMail(page, stack, stack.newEmail(name));
     await field(page, "Your name").fill(name);
@@ -50,7 +55,7 @@ test("three people sign in; one makes a group and posts, two join and press Take
     return page;
   }
 
-  const nora = await arrive("Nora", "Create group");
+  const nora = await signUpInBrowser("Nora", "Create group");
   await field(nora, "Group name").fill("Home");
   await nora.getByRole("switch", { name: "Approve new babysitters" }).click();
   await press(nora, "Create group");
@@ -66,14 +71,14 @@ test("three people sign in; one makes a group and posts, two join and press Take
   await press(nora, "Save");
   await expect(button(nora, /Leo.*Open$/)).toBeVisible();
 
-  const sitters = await Promise.all(["Mia", "Theo"].map((name) => arrive(name, "Join with code")));
+  const sitters = await Promise.all(["Mia", "Theo"].map((name) => signUpInBrowser(name, "Join with code")));
   for (const page of sitters) {
     await field(page, "Invite code").fill(code.toLowerCase());
     await press(page, "Continue");
     await press(page, "Join group");
     await press(page, /Leo.*Open$/);
   }
-  const [winner, loser] = await takeTogether(sitters);
+  const [winner, loser] = await takeConcurrently(sitters);
   await expect(shown(winner, /^Yours$/)).toBeVisible();
   await expect(loser.getByRole("alert")).toContainText("Already taken");
   await expect(button(nora, /(Mia|Theo) is sitting. Taken$/)).toBeVisible();
@@ -87,17 +92,17 @@ test("acceptance 4: an end before the start disables Save, with an inline error"
   await shown(page, "Nothing open").waitFor();
   await inspect(page, "assignments-empty");
   await press(page, "Post");
-  const start = evening(3);
-  await timeField(page, "Start").fill(typed(start));
-  await expect(timeField(page, "End")).toHaveValue(typed(start.plus({ hours: 3 })));
-  await timeField(page, "End").fill(typed(start.minus({ hours: 1 })));
+  const start = getEveningTime(3);
+  await getTimeField(page, "Start").fill(formatInputValue(start));
+  await expect(getTimeField(page, "End")).toHaveValue(formatInputValue(start.plus({ hours: 3 })));
+  await getTimeField(page, "End").fill(formatInputValue(start.minus({ hours: 1 })));
   await expect(page.getByRole("alert")).toHaveText("End must be after start");
   await expect(button(page, "Save")).toBeDisabled();
   await inspect(page, "assignment-form");
 
-  await timeField(page, "End").fill("");
+  await getTimeField(page, "End").fill("");
   await expect(page.getByRole("alert")).toHaveText("Enter a whole date and time");
-  await timeField(page, "End").fill(typed(start.plus({ hours: 5 })));
+  await getTimeField(page, "End").fill(formatInputValue(start.plus({ hours: 5 })));
   await field(page, /^Note/).fill("Pasta is in the fridge");
   await press(page, "Save");
   await expect(page.getByRole("alert")).toHaveText("Choose at least one child");
@@ -126,8 +131,8 @@ test("acceptance 4: an end before the start disables Save, with an inline error"
 
 test("acceptance 5: of two sitters who press Take together, one reads Already taken", async ({ phone, stack }) => {
   const family = await stack.family();
-  const [first, overlapping] = [await post(family), await post(family)];
-  const [winner, loser] = await takeTogether([
+  const [first, overlapping] = [await postAssignment(family), await postAssignment(family)];
+  const [winner, loser] = await takeConcurrently([
     await phone(family.mia, first.path),
     await phone(family.theo, first.path),
   ]);
@@ -145,16 +150,16 @@ test("acceptance 5: of two sitters who press Take together, one reads Already ta
 test("acceptance 6: a release reopens the assignment and notifies the poster", async ({ phone, stack }) => {
   const family = await stack.family();
   const { nora, mia } = family;
-  const assignment = await post(family);
+  const assignment = await postAssignment(family);
   await mia.api("POST", `${assignment.path}/take`);
   const page = await phone(mia, assignment.path);
   await press(page, "Release");
   await press(page.getByRole("dialog"), "Release");
   await expect(shown(page, /^Open$/)).toBeVisible();
-  expect(await inboxKinds(nora)).toContain("assignmentReleased");
+  expect(await getNotificationKinds(nora)).toContain("assignmentReleased");
 
   await mia.api("POST", `${assignment.path}/take`);
-  await shift(stack, assignment, -1, 2);
+  await setAssignmentTimes(stack, assignment, -1, 2);
   await page.reload();
   await button(page, /Diaper/i).waitFor();
   await press(page, "Release");
@@ -162,19 +167,21 @@ test("acceptance 6: a release reopens the assignment and notifies the poster", a
   await press(page.getByRole("dialog"), "Release");
   await expect(shown(page, "Someone is needed now")).toBeVisible();
   await expect(button(page, "Take")).toBeEnabled();
-  expect(await inboxKinds(nora)).toContain("assignmentReleasedLate");
+  expect(await getNotificationKinds(nora)).toContain("assignmentReleasedLate");
 });
 
 test("acceptance 7: an accepted later start moves the times and notifies both", async ({ phone, stack }) => {
   const family = await stack.family();
   const { nora, mia } = family;
-  const { path, startAt } = await post(family, 3, { note: "Bed at eight" });
+  const { path, startAt } = await postAssignment(family, 3, { note: "Bed at eight" });
   await mia.api("POST", `${path}/take`);
   const [sitter, guardian] = [await phone(mia, path), await phone(nora)];
 
   await press(sitter, "Propose change");
   await expect(button(sitter, "Send proposal")).toBeDisabled();
-  await timeField(sitter, "Start").fill(typed(DateTime.fromISO(startAt, { zone: "Europe/Oslo" }).plus({ hours: 1 })));
+  await getTimeField(sitter, "Start").fill(
+    formatInputValue(DateTime.fromISO(startAt, { zone: "Europe/Oslo" }).plus({ hours: 1 })),
+  );
   await field(sitter, "Note").fill("Bed at eight. I come from practice.");
   await inspect(sitter, "propose-change");
   await press(sitter, "Send proposal");
@@ -186,14 +193,14 @@ test("acceptance 7: an accepted later start moves the times and notifies both", 
   await inspect(guardian, "change-request");
   await press(guardian, "Accept");
   for (const page of [guardian, sitter]) await expect(page.getByRole("heading", { name: "19:00–22:00" })).toBeVisible();
-  for (const person of [nora, mia]) expect(await inboxKinds(person)).toContain("changeAccepted");
+  for (const person of [nora, mia]) expect(await getNotificationKinds(person)).toContain("changeAccepted");
 });
 
 test("acceptance 9: marking a first sitting done earns 10 points and its trophy", async ({ phone, stack }) => {
   const family = await stack.family();
-  const assignment = await post(family);
+  const assignment = await postAssignment(family);
   await family.mia.api("POST", `${assignment.path}/take`);
-  await shift(stack, assignment, -3, -1);
+  await setAssignmentTimes(stack, assignment, -3, -1);
   const page = await phone(family.mia);
   await expect(shown(page, "Ready to mark done")).toBeVisible();
   await press(page, /Leo.*Yours$/);
@@ -211,15 +218,15 @@ test("Home leads to the list, which has three views and a filter by child", asyn
   const allergies = "Eggs, milk and sesame. The pen is in the red bag. ".repeat(6);
   const other = (await nora.api("POST", `/groups/${group.id}/children`, { name, allergies, birthDate: "2024-04-04" }))
     .child;
-  await post(family, 2);
-  await post(family, 12, {
+  await postAssignment(family, 2);
+  await postAssignment(family, 12, {
     childIds: [child.id, other.id],
-    endAt: evening(13, 9).toISO(),
+    endAt: getEveningTime(13, 9).toISO(),
     note: "She sleeps with the door open and the lamp on low. ".repeat(9),
     location: "W".repeat(200),
   });
-  await mia.api("POST", `${(await post(family, 1)).path}/take`);
-  await shift(stack, await post(family), -30, -28);
+  await mia.api("POST", `${(await postAssignment(family, 1)).path}/take`);
+  await setAssignmentTimes(stack, await postAssignment(family), -30, -28);
 
   const page = await phone(nora);
   await button(page, /Mia is sitting/).waitFor();
@@ -247,10 +254,10 @@ test("Home leads to the list, which has three views and a filter by child", asyn
 test("what I hold opens offline with its allergies, and a link to it switches group", async ({ phone, stack }) => {
   const family = await stack.family();
   const { mia } = family;
-  const held = await post(family, 3, { location: "At ours", note: "Snack is in the fridge." });
-  const open = await post(family, 4);
+  const held = await postAssignment(family, 3, { location: "At ours", note: "Snack is in the fridge." });
+  const open = await postAssignment(family, 4);
   await mia.api("POST", `${held.path}/take`);
-  await shift(stack, held, -1, 1.5);
+  await setAssignmentTimes(stack, held, -1, 1.5);
   await mia.api("POST", "/groups", { name: "Cabin" });
   const page = await phone(mia);
   await button(page, /Open$/).waitFor();

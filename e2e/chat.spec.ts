@@ -106,11 +106,15 @@ test("a thread seen before catches up on more than a page, and a link to it swit
   await expect(page.getByRole("heading", { name: "Maple Street" })).toBeVisible();
   await expect(bubble(page, missed.at(-1))).toBeInViewport();
 
-  const heightWith = async (text: string) => {
+  const measureComposerHeight = async (text: string) => {
     await field(page, "Message").fill(text);
     return (await field(page, "Message").boundingBox()).height;
   };
-  expect([await heightWith("1\n2\n3"), await heightWith(""), await heightWith("Hi")]).toEqual([90, 48, 48]);
+  expect([
+    await measureComposerHeight("1\n2\n3"),
+    await measureComposerHeight(""),
+    await measureComposerHeight("Hi"),
+  ]).toEqual([90, 48, 48]);
 });
 
 test("unread messages in a thread that was never opened can be read offline", async ({ stack, phone }) => {

@@ -12,7 +12,7 @@ const HOURS = [
   [7, 9],
 ];
 
-function modelAllows(action, sitting, who, hour) {
+function isAllowedByModel(action, sitting, who, hour) {
   const { status, taker, start, end } = sitting;
   return {
     take: status === "open",
@@ -24,14 +24,14 @@ function modelAllows(action, sitting, who, hour) {
 }
 
 /** Applies a step to the model and says whether the server should accept it. */
-function play({ sittings, points, hour }, { action, index, who }) {
+function applyStep({ sittings, points, hour }, { action, index, who }) {
   const sitting = sittings[index];
   if (action === "take") {
     const held = sittings.filter(({ status, taker }) => status === "taken" && taker === who);
     if (held.includes(sitting)) return true;
     if (held.some(({ start, end }) => start < sitting.end && sitting.start < end)) return false;
   }
-  if (!modelAllows(action, sitting, who, hour)) return false;
+  if (!isAllowedByModel(action, sitting, who, hour)) return false;
   if (action === "done") points[sitting.taker] += 10;
   if (action === "addLog" && sitting.logs++ < 5) points[who] += 2;
   const results = {
@@ -44,24 +44,24 @@ function play({ sittings, points, hour }, { action, index, who }) {
   return true;
 }
 
-const weighted = (weights) =>
+const buildWeightedArbitrary = (weights) =>
   fc.oneof(...Object.entries<number>(weights).map(([name, weight]) => ({ arbitrary: fc.constant(name), weight })));
 
 const step = fc.record({
-  action: weighted({ take: 7, wait: 5, addLog: 8, done: 4, release: 3, cancel: 1 }),
+  action: buildWeightedArbitrary({ take: 7, wait: 5, addLog: 8, done: 4, release: 3, cancel: 1 }),
   who: fc.constantFrom("mia", "mia", "theo", "nora"),
   index: fc.constantFrom(0, 1, 2),
   hours: fc.constantFrom(1, 1, 1, 2, 6),
 });
 
 test("any run of actions and waits keeps statuses, takers and points as the rules say", async () => {
-  const seen = new Set();
+  const coveredOutcomes = new Set();
 
-  async function check(steps) {
+  async function checkSteps(steps) {
     const family = await sittingFamily(world);
     const { nora, child, route, post, pointsOf } = family;
-    const readAll = async () => (await nora.get(route)).body.assignments;
-    let known = await Promise.all(HOURS.map(([start, end]) => post(start, end)));
+    const listAssignments = async () => (await nora.get(route)).body.assignments;
+    let assignments = await Promise.all(HOURS.map(([start, end]) => post(start, end)));
     const model = {
       // Steps fall just after the hour, a millisecond apart. Other tests hold the exact edges.
       hour: 0.01,
@@ -71,7 +71,7 @@ test("any run of actions and waits keeps statuses, takers and points as the rule
 
     for (const { action, who, index, hours } of steps) {
       world.advance(1);
-      const before = known;
+      const before = assignments;
       let accepted = true;
       if (action === "wait") {
         world.advance(hours * HOUR_MS);
@@ -82,11 +82,11 @@ test("any run of actions and waits keeps statuses, takers and points as the rule
       } else {
         const actor = family[who];
         const viewer = { userId: actor.id, role: who === "nora" ? "guardian" : "babysitter" } as const;
-        const drawn = allowedActions(known[index], viewer, world.time).includes(action);
-        expect(drawn).toBe(modelAllows(action, model.sittings[index], who, model.hour));
+        const isOffered = allowedActions(assignments[index], viewer, world.time).includes(action);
+        expect(isOffered).toBe(isAllowedByModel(action, model.sittings[index], who, model.hour));
 
-        accepted = play(model, { action, index, who });
-        const path = `/assignments/${known[index].id}`;
+        accepted = applyStep(model, { action, index, who });
+        const path = `/assignments/${assignments[index].id}`;
         const answer = await (action === "addLog"
           ? actor.post(`${path}/care-logs`, { childId: child.id, type: "sleep" })
           : actor.post(`${path}/${action}`));
@@ -96,23 +96,23 @@ test("any run of actions and waits keeps statuses, takers and points as the rule
           expect([403, 409]).toContain(answer.status);
           expect([answer.status, message]).toEqual(REFUSALS[code]);
         }
-        seen.add(`${action} ${accepted ? "accepted" : "refused"}`);
+        coveredOutcomes.add(`${action} ${accepted ? "accepted" : "refused"}`);
       }
 
-      known = await readAll();
-      if (!accepted) expect(known).toEqual(before);
-      expect(known).toMatchObject(
+      assignments = await listAssignments();
+      if (!accepted) expect(assignments).toEqual(before);
+      expect(assignments).toMatchObject(
         model.sittings.map(({ status, taker }) => ({ status, takenBy: family[taker]?.id ?? null })),
       );
     }
     for (const [who, points] of Object.entries(model.points)) expect(await pointsOf(family[who])).toBe(points);
   }
 
-  await fc.assert(fc.asyncProperty(fc.array(step, { minLength: 45, maxLength: 45 }), check), {
+  await fc.assert(fc.asyncProperty(fc.array(step, { minLength: 45, maxLength: 45 }), checkSteps), {
     seed: 20270109,
     numRuns: 15,
     endOnFailure: true,
   });
   // Each of the five actions was both accepted and refused along the way.
-  expect(seen.size).toBe(10);
+  expect(coveredOutcomes.size).toBe(10);
 });

@@ -5,12 +5,12 @@ import { withWorld } from "./support/world";
 const world = withWorld();
 
 /** The new status, or the code of the refusal. */
-async function outcome(actor, { id }, transition) {
+async function requestTransition(actor, { id }, transition) {
   const { body } = await actor.post(`/assignments/${id}/${transition}`);
   return body.assignment?.status ?? body.error.code;
 }
 
-function tally(outcomes) {
+function countOutcomes(outcomes) {
   return Object.fromEntries(outcomes.map((each) => [each, outcomes.filter((other) => other === each).length]));
 }
 
@@ -19,11 +19,15 @@ describe("taking", () => {
     const { mia, theo, post, told } = await sittingFamily(world);
     const assignment = await post();
     const path = `/assignments/${assignment.id}/take`;
-    const won = (await mia.post(path).expect(200)).body;
-    expect(won.assignment).toMatchObject({ status: "taken", takenBy: mia.id, taker: { displayName: "Mia" } });
+    const firstResponseBody = (await mia.post(path).expect(200)).body;
+    expect(firstResponseBody.assignment).toMatchObject({
+      status: "taken",
+      takenBy: mia.id,
+      taker: { displayName: "Mia" },
+    });
     expect((await theo.post(path).expect(409)).body.error.message).toBe("Already taken");
     world.advance(HOUR_MS);
-    expect((await mia.post(path).expect(200)).body).toEqual(won);
+    expect((await mia.post(path).expect(200)).body).toEqual(firstResponseBody);
     expect(await told(assignment, "assignmentTaken")).toEqual(["Nora"]);
   });
 
@@ -31,9 +35,9 @@ describe("taking", () => {
     const { mia, nora, post, show } = await sittingFamily(world);
     const [first, second] = [await post(1), await post(1)];
     world.advance(HOUR_MS - 1);
-    expect(await outcome(nora, first, "take")).toBe("taken");
+    expect(await requestTransition(nora, first, "take")).toBe("taken");
     world.advance(1);
-    expect(await outcome(mia, second, "take")).toBe("ASSIGNMENT_EXPIRED");
+    expect(await requestTransition(mia, second, "take")).toBe("ASSIGNMENT_EXPIRED");
     expect((await show(second)).status).toBe("expired");
   });
 
@@ -48,7 +52,7 @@ describe("taking", () => {
       code: "OVERLAP",
       message: "This overlaps another assignment that you have taken",
     });
-    expect(await outcome(mia, await cousins.post(12, 14), "take")).toBe("taken");
+    expect(await requestTransition(mia, await cousins.post(12, 14), "take")).toBe("taken");
   });
 
   describe("fifty at once, over two servers", () => {
@@ -65,16 +69,18 @@ describe("taking", () => {
         }),
       );
       const assignment = await post();
-      const outcomes = await Promise.all(sitters.map((sitter) => outcome(sitter, assignment, "take")));
-      expect(tally(outcomes)).toEqual({ taken: 1, ALREADY_TAKEN: 49 });
+      const outcomes = await Promise.all(sitters.map((sitter) => requestTransition(sitter, assignment, "take")));
+      expect(countOutcomes(outcomes)).toEqual({ taken: 1, ALREADY_TAKEN: 49 });
       expect(await told(assignment, "assignmentTaken")).toEqual(["Nora"]);
     });
 
     it("gives one person one of fifty overlapping assignments", async () => {
       const { mia, post } = await sittingFamily(world);
       const posted = await Promise.all(Array.from({ length: 50 }, (_, index) => post(1 + index / 4, 20)));
-      const outcomes = await Promise.all(posted.map((each, index) => outcome(mia.via(urls[index % 2]), each, "take")));
-      expect(tally(outcomes)).toEqual({ taken: 1, OVERLAP: 49 });
+      const outcomes = await Promise.all(
+        posted.map((each, index) => requestTransition(mia.via(urls[index % 2]), each, "take")),
+      );
+      expect(countOutcomes(outcomes)).toEqual({ taken: 1, OVERLAP: 49 });
     });
   });
 });
@@ -84,10 +90,10 @@ describe("releasing", () => {
     const { nora, mia, theo, postFor, promote, told } = await sittingFamily(world);
     await promote(theo);
     const assignment = await postFor(mia);
-    expect(await outcome(nora, assignment, "release")).toBe("TAKER_ONLY");
-    expect(await outcome(mia, assignment, "release")).toBe("open");
+    expect(await requestTransition(nora, assignment, "release")).toBe("TAKER_ONLY");
+    expect(await requestTransition(mia, assignment, "release")).toBe("open");
     expect(await told(assignment, "assignmentReleased")).toEqual(["Nora"]);
-    expect(await outcome(theo, assignment, "take")).toBe("taken");
+    expect(await requestTransition(theo, assignment, "take")).toBe("taken");
   });
 
   it("after the start alerts every guardian and lets someone step in; after the end it is refused", async () => {
@@ -95,11 +101,11 @@ describe("releasing", () => {
     await promote(theo);
     const assignment = await postFor(mia, 1, 4);
     world.advance(2 * HOUR_MS);
-    expect(await outcome(mia, assignment, "release")).toBe("open");
+    expect(await requestTransition(mia, assignment, "release")).toBe("open");
     expect(await told(assignment, "assignmentReleasedLate")).toEqual(["Nora", "Theo"]);
-    expect(await outcome(theo, assignment, "take")).toBe("taken");
+    expect(await requestTransition(theo, assignment, "take")).toBe("taken");
     world.advance(2 * HOUR_MS);
-    expect(await outcome(theo, assignment, "release")).toBe("ASSIGNMENT_ENDED");
+    expect(await requestTransition(theo, assignment, "release")).toBe("ASSIGNMENT_ENDED");
   });
 });
 
@@ -108,22 +114,24 @@ describe("cancelling and finishing", () => {
     const { nora, mia, theo, post, postFor, promote, told } = await sittingFamily(world);
     await promote(theo);
     const assignment = await postFor(mia);
-    for (const other of [mia, theo]) expect(await outcome(other, assignment, "cancel")).toBe("POSTER_ONLY");
-    expect(await outcome(nora, assignment, "cancel")).toBe("cancelled");
+    for (const other of [mia, theo]) expect(await requestTransition(other, assignment, "cancel")).toBe("POSTER_ONLY");
+    expect(await requestTransition(nora, assignment, "cancel")).toBe("cancelled");
     expect(await told(assignment, "assignmentCancelled")).toEqual(["Mia"]);
-    expect(await outcome(mia, assignment, "take")).toBe("ASSIGNMENT_CANCELLED");
-    expect(await outcome(mia, await post(), "take")).toBe("taken");
+    expect(await requestTransition(mia, assignment, "take")).toBe("ASSIGNMENT_CANCELLED");
+    expect(await requestTransition(mia, await post(), "take")).toBe("taken");
   });
 
   it("is done only from its end on, and the taker earns 10 points once when both mark it together", async () => {
     const { nora, mia, theo, postFor, pointsOf } = await sittingFamily(world);
     const assignment = await postFor(mia, 1, 2);
     world.advance(2 * HOUR_MS - 1);
-    expect(await outcome(mia, assignment, "done")).toBe("ASSIGNMENT_NOT_ENDED");
+    expect(await requestTransition(mia, assignment, "done")).toBe("ASSIGNMENT_NOT_ENDED");
     world.advance(1);
-    expect(await outcome(theo, assignment, "done")).toBe("TAKER_OR_POSTER_ONLY");
-    const outcomes = await Promise.all([nora, mia, nora, mia].map((actor) => outcome(actor, assignment, "done")));
-    expect(tally(outcomes)).toEqual({ done: 1, ASSIGNMENT_DONE: 3 });
+    expect(await requestTransition(theo, assignment, "done")).toBe("TAKER_OR_POSTER_ONLY");
+    const outcomes = await Promise.all(
+      [nora, mia, nora, mia].map((actor) => requestTransition(actor, assignment, "done")),
+    );
+    expect(countOutcomes(outcomes)).toEqual({ done: 1, ASSIGNMENT_DONE: 3 });
     expect([await pointsOf(mia), await pointsOf(nora)]).toEqual([10, 0]);
   });
 });
@@ -138,10 +146,10 @@ describe("when people go", () => {
     await promote(theo);
     await stepDown(nora, await membershipPath(nora)).expect(200);
 
-    expect(await outcome(mia, assignment, "take")).toBe("taken");
+    expect(await requestTransition(mia, assignment, "take")).toBe("taken");
     expect(await told(assignment, "assignmentTaken")).toEqual(["Theo"]);
-    expect(await outcome(nora, assignment, "cancel")).toBe(refusal);
-    expect(await outcome(theo, assignment, "cancel")).toBe("cancelled");
+    expect(await requestTransition(nora, assignment, "cancel")).toBe(refusal);
+    expect(await requestTransition(theo, assignment, "cancel")).toBe("cancelled");
   });
 
   it("reopens what a removed sitter held, except what has ended, and closes their requests", async () => {

@@ -4,7 +4,7 @@ import { NORA, myGroup, openApp, press } from "./support/app";
 
 const leo = { id: "0b0e7d52-5f0c-4c4e-9d53-3a1f6c1f2a10", name: "Leo", birthDate: null, allergies: "Peanuts" };
 
-function sitting(fields = {}) {
+function buildAssignment(fields = {}) {
   return {
     id: "assignment-1",
     groupId: "group-1",
@@ -26,16 +26,16 @@ function sitting(fields = {}) {
   };
 }
 
-const page = (...assignments) => ({ assignments, nextCursor: null });
-const family = { "GET /groups/group-1/children": { children: [leo] }, "GET /me/assignments": page() };
+const buildPage = (...assignments) => ({ assignments, nextCursor: null });
+const family = { "GET /groups/group-1/children": { children: [leo] }, "GET /me/assignments": buildPage() };
 
 function openHomeWithTakenAssignment(fields = {}) {
-  const assignment = sitting({ status: "taken", takenBy: NORA.id, taker: NORA, ...fields });
+  const assignment = buildAssignment({ status: "taken", takenBy: NORA.id, taker: NORA, ...fields });
   return openApp({
     answers: {
       ...family,
-      "GET /groups/group-1/assignments": page(),
-      "GET /me/assignments": page(assignment),
+      "GET /groups/group-1/assignments": buildPage(),
+      "GET /me/assignments": buildPage(assignment),
       "GET /assignments/assignment-1": { assignment },
       "GET /assignments/assignment-1/care-logs": () => new Promise(() => {}),
     },
@@ -45,9 +45,13 @@ function openHomeWithTakenAssignment(fields = {}) {
 describe("assignments on a phone", () => {
   it("suggests the wanted evening, keeps the form through a failed post and retries under the same clientId", async () => {
     const post = jest
-      .fn(({ body }) => ({ assignment: sitting(body) }))
+      .fn(({ body }) => ({ assignment: buildAssignment(body) }))
       .mockReturnValueOnce({ status: 500, error: { code: "SERVER_FAULT", message: "Something broke" } });
-    const answers = { ...family, "GET /groups/group-1/assignments": page(), "POST /groups/group-1/assignments": post };
+    const answers = {
+      ...family,
+      "GET /groups/group-1/assignments": buildPage(),
+      "POST /groups/group-1/assignments": post,
+    };
     await openApp({ answers, link: "lullakin://assignment-form?day=2150-06-01" });
     const note = await screen.findByLabelText("Note (optional)", {}, { timeout: 15_000 });
     await act(async () => fireEvent.changeText(note, " Bed at eight "));
@@ -66,7 +70,8 @@ describe("assignments on a phone", () => {
     const answers = {
       ...family,
       "GET /groups": { groups: [myGroup({ role: "babysitter" })] },
-      "GET /groups/group-1/assignments": ({ query }) => (query.view === "open" ? page(sitting()) : page()),
+      "GET /groups/group-1/assignments": ({ query }) =>
+        query.view === "open" ? buildPage(buildAssignment()) : buildPage(),
       "GET /assignments/assignment-1": { status: 500, error: { code: "SERVER_FAULT", message: "Something broke" } },
       "POST /assignments/assignment-1/take": {
         status: 409,

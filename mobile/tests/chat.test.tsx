@@ -7,9 +7,9 @@ const thread = { id: "group-1", groupId: "group-1", assignment: null };
 const SENT_AT = "2027-01-02T12:00:00Z";
 const MIA = { id: "user-mia", displayName: "Mia", photoUrl: null };
 
-function message(seq, body, author = MIA, clientId = `client-${seq}`) {
-  const place = { id: `message-${seq}`, groupId: thread.id, threadId: thread.id, seq, sentAt: SENT_AT };
-  return { ...place, authorId: author.id, author, body, clientId };
+function buildMessage(seq, body, author = MIA, clientId = `client-${seq}`) {
+  const identifiers = { id: `message-${seq}`, groupId: thread.id, threadId: thread.id, seq, sentAt: SENT_AT };
+  return { ...identifiers, authorId: author.id, author, body, clientId };
 }
 
 async function openThread(messages) {
@@ -32,7 +32,7 @@ async function openThread(messages) {
 
 describe("a thread on a phone", () => {
   it("shows why a message was refused, retries it under the same clientId and keeps it in view throughout", async () => {
-    const storedMessages = [message(1, "All well?")];
+    const storedMessages = [buildMessage(1, "All well?")];
     const { sends, hear } = await openThread(storedMessages);
     await act(async () => fireEvent.changeText(screen.getByLabelText("Message"), " Yes \n"));
     await press("Send");
@@ -44,7 +44,7 @@ describe("a thread on a phone", () => {
     await press("Retry");
     expect(sends()).toEqual(Array(2).fill({ clientId, threadId: thread.id, body: "Yes" }));
 
-    storedMessages.unshift(message(2, "Yes", NORA, clientId));
+    storedMessages.unshift(buildMessage(2, "Yes", NORA, clientId));
     await hear("message:ack", { clientId, id: "message-2" });
     expect([screen.queryByText("Sending…"), screen.getAllByText("Yes").length]).toEqual([null, 1]);
     await hear("message:new", storedMessages[0]);
@@ -53,9 +53,9 @@ describe("a thread on a phone", () => {
   });
 
   it("renames a deleted account's messages on the server's signal", async () => {
-    const stored = [message(1, "Goodbye")];
+    const stored = [buildMessage(1, "Goodbye")];
     const { hear } = await openThread(stored);
-    stored[0] = message(1, "Goodbye", { ...MIA, displayName: "Former member" });
+    stored[0] = buildMessage(1, "Goodbye", { ...MIA, displayName: "Former member" });
     await hear("changed", { groupId: thread.groupId, topics: ["chat"] });
     expect(await screen.findByText("Former member")).toBeTruthy();
     expect(screen.queryByText("Mia")).toBeNull();

@@ -3,6 +3,7 @@ import { Camera } from "expo-camera";
 import { getStringAsync, setStringAsync } from "expo-clipboard";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
 import { Scanner } from "../src/screens/joining/Scanner";
 import { installParts } from "../src/parts";
 import { sharePng } from "../src/utils/share";
@@ -136,4 +137,11 @@ describe("the scanner", () => {
     await renderScanner({ granted: false });
     expect(screen.getByText("The camera is off")).toBeVisible();
   });
+});
+
+test("Share invite passes the link to the share sheet", async () => {
+  const shareSpy = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+  await openApp({ link: "lullakin://invite", answers: { "GET /groups/group-1": { group } } });
+  await press("Share invite");
+  expect(shareSpy).toHaveBeenCalledWith({ message: expect.stringContaining(inviteUrl) });
 });

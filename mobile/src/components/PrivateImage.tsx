@@ -24,10 +24,10 @@ export function PrivateImage({ photoUrl, label, whenMissing, ...rest }: Props): 
   );
   useEffect(() => {
     if (!failedUrl) return;
-    const retry = (): void => setFailedUrl(null);
+    const retryDownload = (): void => setFailedUrl(null);
     // A weak connection can drop a download without the app ever going offline.
-    const timer = setTimeout(retry, RETRY_DELAY_MS);
-    const unsubscribe = useConnection.subscribe(({ online }) => online && retry());
+    const timer = setTimeout(retryDownload, RETRY_DELAY_MS);
+    const unsubscribe = useConnection.subscribe(({ online }) => online && retryDownload());
     return () => {
       clearTimeout(timer);
       unsubscribe();

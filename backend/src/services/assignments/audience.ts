@@ -24,7 +24,7 @@ export function tellAbout(
 }
 
 /** Notifies about any number of one group's assignments in one statement. */
-export function tellAboutEach<Item extends { id: string }>(
+export function notifyAboutAssignments<Item extends { id: string }>(
   tx: Transaction,
   items: Item[],
   recipientsOf: (item: Item) => string[],

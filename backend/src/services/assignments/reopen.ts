@@ -4,7 +4,7 @@ import { assignments, type AssignmentRow } from "../../models/assignments";
 import { changeRequests } from "../../models/changeRequests";
 import { guardiansIn, type Roster } from "../access";
 import { signalGroup } from "../broadcast";
-import { actingPosters, tellAbout, tellAboutEach } from "./audience";
+import { actingPosters, tellAbout, notifyAboutAssignments } from "./audience";
 import { planExpiry } from "./timers";
 import { endHolds } from "./writes";
 
@@ -21,10 +21,10 @@ export async function reopen(tx: Transaction, roster: Roster, takerId: string, h
     await tellAbout(tx, running, "assignmentReleasedLate", guardiansIn(roster), takerId);
   }
 
-  const ahead = held.filter((assignment) => assignment !== running);
+  const upcoming = held.filter((assignment) => assignment !== running);
   // Each still has its expiry job, but the soonest one's could run before this commits and find it taken.
-  if (ahead[0]) await planExpiry(tx, ahead[0], ahead[0].startAt);
-  await tellAboutEach(tx, ahead, (each) => actingPosters(roster, each), {
+  if (upcoming[0]) await planExpiry(tx, upcoming[0], upcoming[0].startAt);
+  await notifyAboutAssignments(tx, upcoming, (each) => actingPosters(roster, each), {
     kind: "assignmentReleased",
     groupId: roster.groupId,
     actorId: takerId,

@@ -23,7 +23,7 @@ type ThreadQuery = (db: Database, values: Record<string, unknown>) => Promise<Wr
 
 function threadsWhere(condition: SQL | undefined): ThreadQuery {
   // The page is chosen from the index alone, so that only its rows are joined.
-  const onThePage = sql`${threads.id} = any(array(
+  const pageCondition = sql`${threads.id} = any(array(
     select ${threads.id} from ${threads} where ${condition} order by ${latestFirst} limit ${PAGE_FETCH}))`;
   const select = prepared((db) =>
     db
@@ -41,7 +41,7 @@ function threadsWhere(condition: SQL | undefined): ThreadQuery {
       .innerJoin(users, eq(users.id, messages.authorId))
       .leftJoin(assignments, eq(assignments.id, threads.id))
       .leftJoin(unreadCounts, and(eq(unreadCounts.threadId, threads.id), eq(unreadCounts.userId, given("userId"))))
-      .where(onThePage)
+      .where(pageCondition)
       .orderBy(latestFirst),
   );
   return async (db, values) =>

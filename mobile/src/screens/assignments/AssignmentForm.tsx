@@ -23,17 +23,17 @@ import { useObstacle } from "./useObstacle";
 
 const formSchema = assignmentDraftSchema.omit({ startAt: true, endAt: true });
 
-function suggestedSpan(day: string | undefined): Span {
+function getDefaultSpan(day: string | undefined): Span {
   const soon = DateTime.now().startOf("hour").plus({ hours: 2 });
-  const wanted = readDay(day);
-  const start = wanted ? DateTime.max(soon, dayStart(wanted).set({ hour: 18 })) : soon;
+  const requestedDay = readDay(day);
+  const start = requestedDay ? DateTime.max(soon, dayStart(requestedDay).set({ hour: 18 })) : soon;
   return { startAt: start.toJSDate(), endAt: start.plus({ hours: 3 }).toJSDate() };
 }
 
 interface Props {
   /** The one being edited; without it the form posts a new one. */
   assignment?: Assignment;
-  /** The calendar day that a new one is wanted on. */
+  /** The calendar day to preselect for a new assignment. */
   day?: string;
   choices: AssignedChild[];
 }
@@ -44,7 +44,7 @@ export function AssignmentForm({ assignment, day, choices }: Props): ReactNode {
   const save = useSaveAssignment(useActiveGroup().id, assignment?.id);
   const obstacle = useObstacle("edit", assignment);
   const current = assignment && spanOf(assignment);
-  const times = useSpanDraft(() => current ?? suggestedSpan(day), current);
+  const times = useSpanDraft(() => current ?? getDefaultSpan(day), current);
   const choiceIds = choices.map(({ id }) => id);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
