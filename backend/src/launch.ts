@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import type { Server } from "node:http";
 import type { AddressInfo } from "node:net";
+import { setTimeout as sleep } from "node:timers/promises";
 import { RateLimiterMemory } from "rate-limiter-flexible";
 import { assembleApp, type Extension } from "./app";
 import type { Context, LiveServer, Parts } from "./context";
@@ -54,7 +55,9 @@ export async function launchServer(parts: Parts, extend?: Extension): Promise<Ru
     port: (listener.address() as AddressInfo).port,
     async stop() {
       await drainConnections(listener, context.io);
-      await Promise.all([pool.end(), relayPool.end()]);
+      await pool.end();
+      // An adapter that is closed while it reconnects never releases that connection.
+      await Promise.race([relayPool.end(), sleep(DRAIN_TIMEOUT_MS, undefined, { ref: false })]);
     },
   };
 }

@@ -38,3 +38,5 @@ await Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);
 jobsController.abort();
 await jobsStopped;
 await server.stop();
+// After a database outage, the socket adapter's reconnect timer can keep the event loop alive.
+process.exit();

@@ -9,23 +9,23 @@ function isListener(client: PoolClient): boolean {
   return client.listenerCount("notification") > 0;
 }
 
-/** Calls back when the adapter listens again after losing its connection. */
-function watchListener(pool: Pool, onListeningAgain: () => void): void {
-  function awaitListen(client: PoolClient): void {
-    client.once("drain", () => {
-      if (!isListener(client)) return;
-      pool.off("acquire", awaitListen);
-      onListeningAgain();
+/** Cleans up the adapter's LISTEN connection when it fails, and calls `onListening` after each successful LISTEN. */
+function watchListener(pool: Pool, onListening: () => void): void {
+  pool.on("connect", (client) => {
+    let isListening = false;
+    client.on("drain", () => {
+      if (isListening || !isListener(client)) return;
+      isListening = true;
+      onListening();
     });
-  }
-  pool.on("connect", (client) =>
-    client.once("error", (fault: Error) => {
+    client.once("error", (error: Error) => {
       if (!isListener(client) || pool.ending) return;
-      // The adapter never gives its broken connection back, which would use up the pool.
-      client.release(fault);
-      pool.off("acquire", awaitListen).on("acquire", awaitListen);
-    }),
-  );
+      // The adapter reconnects both on a failed LISTEN and on "end", which would leave two listeners.
+      if (!isListening) client.removeAllListeners("end");
+      // The adapter never releases a failed client, which would exhaust the pool.
+      client.release(error);
+    });
+  });
 }
 
 /** A Socket.IO server whose events reach the other servers through PostgreSQL. */
@@ -40,9 +40,12 @@ export async function openRelay({ settings, logger }: Parts, pool: Pool): Promis
       errorHandler: (fault) => logger.warn({ fault }, "socket relay fault"),
     }),
   });
-  // This server's sockets stayed up while it heard nothing from the others, so they cannot know of the gap.
-  watchListener(pool, () => io.local.emit("changed", { groupId: null, topics: ALL_TOPICS }));
-  // The adapter connects by itself, and would keep a connection that arrived after it was closed.
-  await once(pool, "acquire");
+  await new Promise<void>((resolve) => {
+    watchListener(pool, () => {
+      // Local sockets stay connected while LISTEN is down, so they cannot detect that they missed events.
+      io.local.emit("changed", { groupId: null, topics: ALL_TOPICS });
+      resolve();
+    });
+  });
   return io;
 }
