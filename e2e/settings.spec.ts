@@ -26,6 +26,8 @@ test("a build with no billing says that buying is not available, and follows the
   await expect.poll(async () => (await nora.api("GET", "/me")).user.themeId).toBe("lagoon");
   await inspect(page, "themes-paid");
   await press(page, "Back");
+  await expect(page).toHaveURL("/settings");
+  await press(page, "Back");
   await expect(button(page, "Maple Street. Switch group")).toBeVisible();
   await expect(button(page, /^Ad: /)).toHaveCount(0);
   await inspect(page, "home-lagoon");
