@@ -1,4 +1,3 @@
-import { once } from "node:events";
 import { ALL_TOPICS, MAX_BODY_BYTES } from "@lullakin/contract";
 import { createAdapter } from "@socket.io/postgres-adapter";
 import type { Pool, PoolClient } from "pg";
