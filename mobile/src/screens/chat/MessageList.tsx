@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useState, type ReactElement, type ReactNode, type RefObject } from "react";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
 import { Button } from "../../components/Button";
@@ -19,6 +19,9 @@ const FROM_THE_BOTTOM = {
   animateAutoScrollToBottom: false,
 };
 
+/** How long after the last line changes the list corrects its offset for newly measured rows. */
+const MEASUREMENT_WINDOW_MS = 1000;
+
 interface Props {
   ref: RefObject<FlashListRef<Line> | null>;
   lines: Line[];
@@ -34,6 +37,18 @@ function drawLine({ item }: { item: Line }): ReactElement {
 export function MessageList({ ref, lines, header, onNearOldest }: Props): ReactNode {
   const { t } = useTranslation("chat");
   const [lookingBack, setLookingBack] = useState(false);
+
+  const lastLineKey = lines.at(-1)?.key;
+  const lastLineChangedAt = useRef(0);
+  useEffect(() => {
+    lastLineChangedAt.current = performance.now();
+  }, [lastLineKey]);
+
+  // FlashList scrolls to an estimated end, and ignores rows that are measured within the next 100 ms.
+  function correctEndOffset(): void {
+    if (lookingBack || performance.now() - lastLineChangedAt.current > MEASUREMENT_WINDOW_MS) return;
+    ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
 
   function noteScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentSize, contentOffset, layoutMeasurement: view } = nativeEvent;
@@ -57,6 +72,7 @@ export function MessageList({ ref, lines, header, onNearOldest }: Props): ReactN
         onStartReached={onNearOldest}
         onStartReachedThreshold={0.5}
         onScroll={noteScroll}
+        onContentSizeChange={correctEndOffset}
         keyboardShouldPersistTaps="handled"
       />
       {lookingBack && (
