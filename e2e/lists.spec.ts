@@ -1,6 +1,7 @@
 import type { Locator } from "@playwright/test";
 import { bubble, sendAs } from "./support/chatting";
 import { expect, test } from "./support/fixtures";
+import { insertDailyPosts } from "./support/posts";
 import { button } from "./support/screen";
 
 /** Scrolls `row` to the top and switches to Home before react-native-web's 100 ms scroll-end timer fires. */
@@ -46,11 +47,7 @@ test("a thread that is left while scrolling shows the same messages on return", 
 
 test("a feed that is left while scrolling shows the same posts on return", async ({ stack, phone }) => {
   const { group, mia } = await stack.family();
-  await stack.query(
-    `insert into posts (group_id, author_id, body, created_at)
-     select $1, $2, 'Day ' || day, now() - day * interval '1 day' from generate_series(1, 30) day`,
-    [group.id, mia.id],
-  );
+  await insertDailyPosts(stack, group.id, mia.id, 30);
   const page = await phone(mia, "/oss");
   for (let day = 1; day <= 14; day++) await button(page, new RegExp(`Day ${day}$`)).scrollIntoViewIfNeeded();
 

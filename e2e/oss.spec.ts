@@ -1,6 +1,7 @@
 import sharp from "sharp";
 import { expect, test } from "./support/fixtures";
 import { choosePhoto, drawing, picture, queuedPhotoCount } from "./support/photos";
+import { insertDailyPosts } from "./support/posts";
 import { button, field, goOffline, inspect, press, shown } from "./support/screen";
 
 const postsIn = async (group, person) => (await person.api("GET", `/groups/${group.id}/posts`)).posts;
@@ -177,11 +178,7 @@ test("a profile photo is added in onboarding and removed in the profile", async 
 
 test("a long feed keeps its place and loads no more pages while a post covers it", async ({ phone, stack }) => {
   const { group, mia } = await stack.family();
-  await stack.query(
-    `insert into posts (group_id, author_id, body, created_at)
-     select $1, $2, 'Day ' || day, now() - day * interval '1 day' from generate_series(1, 200) day`,
-    [group.id, mia.id],
-  );
+  await insertDailyPosts(stack, group.id, mia.id, 200);
   const page = await phone(mia, "/oss");
   const laterPages = [];
   page.on("request", (sent) => sent.url().includes("cursor=") && laterPages.push(sent.url()));

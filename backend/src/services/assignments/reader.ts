@@ -6,10 +6,11 @@ import { assignments } from "../../models/assignments";
 import { changeRequests } from "../../models/changeRequests";
 import { children } from "../../models/children";
 import { memberships } from "../../models/memberships";
-import { users, type UserRow } from "../../models/users";
+import { users } from "../../models/users";
 import { PAGE_FETCH } from "../../utils/paging";
 import { Refusal } from "../../utils/refusal";
 import { presentPerson } from "../account/profile";
+import { personColumns, type PersonRow } from "../personColumns";
 import {
   assignmentFields,
   changeRequestFields,
@@ -27,16 +28,10 @@ export interface Vantage {
 
 type Reader = (vantage: Vantage, values: Record<string, unknown>) => Promise<Assignment[]>;
 
-const personFields = { id: users.id, displayName: users.displayName, photoId: users.photoId };
-
 // The page is folded into one row first, so each of these runs once however many assignments it has.
 const pageParts = {
   rows: sql<BareAssignment[]>`coalesce(page.rows, '[]')`,
-  people: rowsAsJson<Pick<UserRow, keyof typeof personFields>>(
-    users,
-    personFields,
-    sql`${users.id} = any(page.people_ids)`,
-  ),
+  people: rowsAsJson<PersonRow>(users, personColumns, sql`${users.id} = any(page.people_ids)`),
   children: rowsAsJson<AssignedChild>(children, childFields, sql`${children.groupId} = any(page.group_ids)`),
   guardians: rowsAsJson<{ groupId: string; userId: string }>(
     memberships,

@@ -15,6 +15,7 @@ import { users } from "../../models/users";
 import { Refusal } from "../../utils/refusal";
 import { readGroup } from "../access";
 import { presentPerson } from "../account/profile";
+import { personColumns } from "../personColumns";
 import type { Caller } from "../signIn/sessions";
 
 // The title says the status too, since many calendar apps ignore an event's own.
@@ -36,7 +37,7 @@ export async function listCalendarEntries(
   const rows = await db
     .select({
       assignment: assignments,
-      taker: { id: users.id, displayName: users.displayName, photoId: users.photoId },
+      taker: personColumns,
     })
     .from(assignments)
     .leftJoin(users, eq(users.id, assignments.takenBy))

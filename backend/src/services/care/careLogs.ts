@@ -11,6 +11,7 @@ import { users } from "../../models/users";
 import { Refusal } from "../../utils/refusal";
 import { lockRecord, readRecord } from "../access";
 import { presentPerson } from "../account/profile";
+import { personColumns } from "../personColumns";
 import { signalGroup } from "../broadcast";
 import { rewardCareLog } from "../progress/rewards";
 import type { Caller } from "../signIn/sessions";
@@ -32,7 +33,7 @@ function entriesWhere(
       .select({
         row: careLogs,
         childName: children.name,
-        author: { id: users.id, displayName: users.displayName, photoId: users.photoId },
+        author: personColumns,
       })
       .from(careLogs)
       .innerJoin(children, eq(children.id, careLogs.childId))

@@ -7,6 +7,7 @@ import { memberships, type MembershipRow } from "../../models/memberships";
 import { users } from "../../models/users";
 import { readGroup } from "../access";
 import { presentPerson } from "../account/profile";
+import { personColumns } from "../personColumns";
 import type { Caller } from "../signIn/sessions";
 import { presentMembership } from "./records";
 
@@ -16,7 +17,7 @@ const selectMembers = prepared((db) =>
   db
     .select({
       membership: memberships,
-      user: { id: users.id, displayName: users.displayName, photoId: users.photoId, email: users.authSubject },
+      user: { ...personColumns, email: users.authSubject },
       approver: { id: approvers.id, displayName: approvers.displayName, photoId: approvers.photoId },
     })
     .from(memberships)
