@@ -1,6 +1,6 @@
 import { test as base, expect } from "./support/fixtures";
 import { buildStorageState } from "./support/storageState";
-import { button, inspect, press, shown } from "./support/screen";
+import { button, inspect, press, shown, waitForStoredText } from "./support/screen";
 import { startSentryMock } from "./support/sentryMock";
 
 // These pages throw on purpose, which the phone fixture would count as a failure.
@@ -18,6 +18,26 @@ const test = base.extend({
 
 // A service worker can hide requests from page.route.
 test.use({ serviceWorkers: "block" });
+
+function watchScripts(page) {
+  const scripts = [];
+  page.on("response", (response) => response.url().endsWith(".js") && scripts.push(response.text()));
+  return async () => (await Promise.all(scripts)).some((script) => script.includes("__SENTRY__"));
+}
+
+test("with a DSN, an invite link does not download Sentry", async ({ reporting: { page, group } }) => {
+  const hasDownloadedSentry = watchScripts(page);
+  await page.goto(`/join/${group.inviteCode}`, { waitUntil: "networkidle" });
+  await button(page, "Open the group").waitFor();
+  expect(await hasDownloadedSentry()).toBe(false);
+});
+
+test("an unhandled error that precedes Sentry's download is reported", async ({ reporting: { sentry, page } }) => {
+  await page.goto("/");
+  await button(page, "Maple Street. Switch group").waitFor();
+  await page.evaluate(() => reportError(new RangeError()));
+  await expect.poll(() => sentry.events().map(({ exception }) => exception.values[0].type)).toEqual(["RangeError"]);
+});
 
 test("a crash on a screen full of private text reaches Sentry without any of it, and there is a way back", async ({
   reporting: { sentry, page, group, nora },
@@ -89,16 +109,15 @@ test("without a DSN, Sentry is never loaded, and a saved answer that crashes is 
   const { nora } = await stack.family();
   const context = await browser.newContext({ baseURL: stack.url, storageState: buildStorageState(stack.url, nora) });
   const page = await context.newPage();
-  const scripts = [];
-  page.on("response", (answer) => answer.url().endsWith(".js") && scripts.push(answer.text()));
+  const hasDownloadedSentry = watchScripts(page);
   await page.route("**/api/groups", (route) => route.fulfill({ json: { groups: [{ id: "half a group" }] } }));
   await page.goto("/");
   await expect(shown(page, "This screen stopped working")).toBeVisible();
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain("half a group");
+  await waitForStoredText(page, "half a group");
 
   await page.unrouteAll({ behavior: "wait" });
   await press(page, "Back to Home");
   await expect(button(page, "Maple Street. Switch group")).toBeVisible();
-  expect((await Promise.all(scripts)).some((script) => script.includes("__SENTRY__"))).toBe(false);
+  expect(await hasDownloadedSentry()).toBe(false);
   await context.close();
 });

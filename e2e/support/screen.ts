@@ -50,3 +50,7 @@ export async function goOffline(page: Page) {
   await page.waitForFunction(() => [...document.fonts].some(({ status }) => status === "loaded"));
   await page.context().setOffline(true);
 }
+
+export async function waitForStoredText(page: Page, text: string) {
+  await expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).toContain(text);
+}

@@ -34,7 +34,7 @@ describe("a phone's crash report", () => {
   it("holds the error's class and the app's own frames, whatever else Sentry was told", async () => {
     setUser({ email: "nora@example.org" });
     addBreadcrumb({ message: "Leo" });
-    report(phoneError("ChildCard"));
+    report(phoneError("ChildCard"), "render");
     const [exception] = (await lastEnvelope()).exception.values;
     expect(exception).toMatchObject({ type: "TypeError", mechanism: { type: "render", handled: false } });
     expect(exception.stacktrace.frames).toEqual([expect.objectContaining({ function: "ChildCard", lineno: 1 })]);
@@ -46,7 +46,7 @@ describe("a phone's crash report", () => {
   });
 
   it("does not take a name that is no error's class", async () => {
-    report(Object.assign(phoneError("save"), { name: "Leo" }));
+    report(Object.assign(phoneError("save"), { name: "Leo" }), "render");
     expect((await lastEnvelope()).exception.values[0].type).toBe("Error");
   });
 

@@ -1,6 +1,6 @@
 import { getAppConfig } from "../api/account";
 import { deviceKey, readStored, writeStored } from "../stores/storage";
-import type { Reporter } from "./sentry";
+import type { MechanismType, Reporter } from "./sentry";
 
 const DSN_KEY = deviceKey("sentryDsn");
 
@@ -11,8 +11,22 @@ async function findDsn(): Promise<string | null> {
   return readStored<string>(DSN_KEY);
 }
 
-/** Resolves to null without a DSN, and Sentry is then never loaded. */
-export async function startCrashReports(): Promise<Reporter | null> {
+async function createReporter(): Promise<Reporter | null> {
   const dsn = await findDsn();
   return dsn ? (await import("./sentry")).connectSentry(dsn) : null;
+}
+
+let reporterPromise: Promise<Reporter | null> | undefined;
+
+/** Loads Sentry once. Resolves to null without a DSN, or if the download fails, which the next call retries. */
+export function loadReporter(): Promise<Reporter | null> {
+  reporterPromise ??= createReporter().catch(() => {
+    reporterPromise = undefined;
+    return null;
+  });
+  return reporterPromise;
+}
+
+export function reportCrash(error: unknown, mechanismType: MechanismType): void {
+  void loadReporter().then((report) => report?.(error, mechanismType));
 }

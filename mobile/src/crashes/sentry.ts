@@ -3,12 +3,13 @@ import { Platform } from "react-native";
 import { expo } from "../../app.json";
 import { dropForeignFrames, listedFieldsOf } from "./report";
 
-export type Reporter = (fault: unknown) => void;
+export type MechanismType = "render" | "onerror" | "onunhandledrejection";
+export type Reporter = (error: unknown, mechanismType: MechanismType) => void;
 
-// Those that catch unhandled errors and tidy their frames. The rest gather addresses, console text and the like.
-const KEPT_INTEGRATIONS = ["ReactNativeErrorHandlers", "GlobalHandlers", "Dedupe", "RewriteFrames"];
+// These catch a phone's unhandled errors and normalize frames. The other defaults collect URLs and console output.
+const KEPT_INTEGRATIONS = ["ReactNativeErrorHandlers", "Dedupe", "RewriteFrames"];
 
-/** Starts reporting unhandled errors, and returns the way to report a screen that crashed. */
+/** Initializes Sentry, and returns a function that reports an error which the app has caught. */
 export function connectSentry(dsn: string): Reporter {
   init({
     dsn,
@@ -23,5 +24,5 @@ export function connectSentry(dsn: string): Reporter {
     ],
     beforeSend: listedFieldsOf,
   });
-  return (fault) => captureException(fault, { mechanism: { type: "render", handled: false } });
+  return (error, mechanismType) => captureException(error, { mechanism: { type: mechanismType, handled: false } });
 }
