@@ -1,15 +1,14 @@
 import type { Assignment, NotificationKind } from "@lullakin/contract";
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, ButtonRow } from "../../components/Button";
 import { BackHeader } from "../../components/Headers";
 import { FailureNotice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
-import { useActiveGroup, useMyGroups } from "../../hooks/useGroups";
 import { useMarkSeen } from "../../hooks/useMarkSeen";
-import { openGroup, useAppNavigation, type ScreenProps } from "../../navigation/routes";
+import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { CareLogSection } from "../care/CareLogSection";
+import { useRecordGroup } from "../groups/useGroupRedirect";
 import { AssignedChildren } from "./AssignedChildren";
 import { AssignmentSummary } from "./AssignmentSummary";
 import { PendingChange } from "./PendingChange";
@@ -28,25 +27,12 @@ const SEEN_HERE: NotificationKind[] = [
   "changeAccepted",
 ];
 
-/** A link can lead to an assignment of another of my groups, where my role may differ. */
-function useItsGroup({ id, groupId }: Assignment): void {
-  const isFocused = useIsFocused();
-  const isElsewhere = useActiveGroup().id !== groupId;
-  const isMember = useMyGroups().data?.some((group) => group.id === groupId && group.membership.status === "active");
-  useEffect(() => {
-    if (!isFocused || !isElsewhere || !isMember) return;
-    // When a link starts the app, this effect runs before the navigators above it are ready.
-    const timer = setTimeout(() => openGroup(groupId, `/assignments/${id}`), 0);
-    return () => clearTimeout(timer);
-  }, [isFocused, isElsewhere, isMember, groupId, id]);
-}
-
 function AssignmentDetail({ assignment }: { assignment: Assignment }): ReactNode {
   const { t } = useTranslation("assignments");
   const navigation = useAppNavigation();
   const { id, groupId, pendingChange } = assignment;
   const { main, others, fault } = useActionButtons(assignment);
-  useItsGroup(assignment);
+  useRecordGroup(groupId, `/assignments/${id}`);
   useMarkSeen({ groupId, kinds: SEEN_HERE, refId: id });
 
   const footer = (main ?? fault) && (

@@ -1,6 +1,6 @@
 import { messageTextSchema } from "@lullakin/contract";
 import type { FlashListRef } from "@shopify/flash-list";
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from "react";
+import { useMemo, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { explainFailure, refusedWith, wasUnreachable } from "../../api/failure";
 import { Button, IconButton } from "../../components/Button";
@@ -9,13 +9,14 @@ import { BackHeader } from "../../components/Headers";
 import { Notice } from "../../components/Notice";
 import { Explainer, Loaded, LoadFailure } from "../../components/Placeholders";
 import { Screen } from "../../components/Screen";
-import { useActiveGroup, useMyGroups } from "../../hooks/useGroups";
+import { useActiveGroup } from "../../hooks/useGroups";
 import { useMe } from "../../hooks/useMe";
 import { useNow } from "../../hooks/useNow";
 import { useOutboxItems, useSendLater } from "../../hooks/useOutbox";
 import { useReadMark } from "../../hooks/useReadMark";
 import { useConversation } from "../../hooks/useThreads";
-import { openGroup, useAppNavigation, type ScreenProps } from "../../navigation/routes";
+import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
+import { useRecordGroup } from "../groups/useGroupRedirect";
 import { arrangeLines, type Line } from "./lines";
 import { MessageList } from "./MessageList";
 import { formatThreadName } from "./threadNames";
@@ -35,12 +36,7 @@ function OpenThread({ id }: { id: string }): ReactNode {
     return arrangeLines(messages, unsentHere, me);
   }, [messages, unsent, id, me]);
   useReadMark(id, history.data && messages.filter(({ authorId }) => authorId !== me.id).at(-1)?.seq);
-
-  // A link can lead to a thread of another of my groups.
-  const otherGroupId = useMyGroups().data?.find((mine) => mine.id === thread?.groupId && mine.id !== group.id)?.id;
-  useEffect(() => {
-    if (otherGroupId) openGroup(otherGroupId, `/chat/${id}`);
-  }, [otherGroupId, id]);
+  useRecordGroup(thread?.groupId, `/chat/${id}`);
 
   async function send(body: string): Promise<void> {
     await sendLater({ threadId: id, body });

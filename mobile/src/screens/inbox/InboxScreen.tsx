@@ -14,9 +14,9 @@ import { tellFailure } from "../../hooks/useAction";
 import { useActiveGroup } from "../../hooks/useGroups";
 import { useInbox, useMarkEverythingRead, useMarkRead, useUnreadEntries } from "../../hooks/useInbox";
 import { useNow } from "../../hooks/useNow";
-import { useAppNavigation } from "../../navigation/routes";
+import { openGroup, useAppNavigation } from "../../navigation/routes";
 import { ask } from "../../stores/prompts";
-import { deadEndOf, openInItsGroup, screenOf } from "./destination";
+import { deadEndOf, getItemPath, screenOf } from "./destination";
 import { EntryCard } from "./EntryCard";
 import type { SwipeAreaProps, SwipeRowProps } from "./SwipeArea";
 
@@ -70,7 +70,7 @@ function EntryList({ SwipeRow }: { SwipeRow: ComponentType<SwipeRowProps> }): Re
       return ask({ title: t(`deadEnd.${deadEnd}.title`), message });
     }
     const screen = screenOf(entry);
-    if (screen === "Home" || entry.groupId !== group.id) return openInItsGroup(entry);
+    if (screen === "Home" || entry.groupId !== group.id) return openGroup(entry.groupId, getItemPath(entry));
     return screen === "Members" ? navigation.navigate(screen) : navigation.navigate(screen, { id: entry.refId });
   }
 

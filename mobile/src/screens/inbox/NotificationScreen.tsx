@@ -10,7 +10,8 @@ import { useMyGroups } from "../../hooks/useGroups";
 import { useInboxEntry, useMarkRead } from "../../hooks/useInbox";
 import { useMe } from "../../hooks/useMe";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
-import { deadEndOf, openInItsGroup } from "./destination";
+import { useGroupRedirect } from "../groups/useGroupRedirect";
+import { deadEndOf, getItemPath } from "./destination";
 
 function NothingToOpen({ title, text }: { title: string; text: string }): ReactNode {
   const { t } = useTranslation("inbox");
@@ -31,9 +32,7 @@ function Arrival({ entry }: { entry: InboxEntry }): ReactNode {
   const deadEnd = deadEndOf(entry);
 
   useEffect(() => markRead([entry.id]), [markRead, entry.id]);
-  useEffect(() => {
-    if (!deadEnd && groupIsKnown) openInItsGroup(entry);
-  }, [entry, deadEnd, groupIsKnown]);
+  useGroupRedirect(!deadEnd && groupIsKnown ? entry.groupId : undefined, getItemPath(entry));
 
   if (!deadEnd) return <Spinner />;
   const text = t(`deadEnd.${deadEnd}.text`, { group: entry.groupName });

@@ -1,5 +1,4 @@
 import { NOTIFICATION_KINDS, type InboxEntry } from "@lullakin/contract";
-import { openGroup } from "../../navigation/routes";
 
 export type DeadEnd = "postGone" | "requestGone" | "joinDeclined" | "removedFromGroup";
 
@@ -23,8 +22,7 @@ export function screenOf({ kind }: InboxEntry): (typeof SCREENS)[keyof typeof SC
   return kind === "joinApproved" ? "Home" : SCREENS[NOTIFICATION_KINDS[kind]];
 }
 
-/** Switches to the entry's group and shows its item. */
-export function openInItsGroup(entry: InboxEntry): void {
+export function getItemPath(entry: InboxEntry): string {
   const paths = {
     Home: "/",
     Members: "/family/members",
@@ -32,5 +30,5 @@ export function openInItsGroup(entry: InboxEntry): void {
     Thread: `/chat/${entry.refId}`,
     Post: `/oss/${entry.refId}`,
   };
-  openGroup(entry.groupId, paths[screenOf(entry)]);
+  return paths[screenOf(entry)];
 }

@@ -1,5 +1,5 @@
 import { newCommentSchema } from "@lullakin/contract";
-import { useEffect, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { refusedWith } from "../../api/failure";
 import { Composer } from "../../components/Composer";
@@ -10,7 +10,8 @@ import { useAddComment } from "../../hooks/useComments";
 import { useActiveGroup } from "../../hooks/useGroups";
 import { useMarkSeen } from "../../hooks/useMarkSeen";
 import { usePost } from "../../hooks/usePosts";
-import { openGroup, useAppNavigation, type ScreenProps } from "../../navigation/routes";
+import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
+import { useRecordGroup } from "../groups/useGroupRedirect";
 import { Discussion } from "./Discussion";
 import { DeletePostButton } from "./PostButtons";
 
@@ -23,12 +24,7 @@ export function PostScreen({ route }: ScreenProps<"Post">): ReactNode {
   const post = refusedWith(read.error, "NOT_FOUND") ? undefined : read.data;
   const comment = useAddComment(id);
   useMarkSeen({ groupId, kinds: ["commentAdded"], refId: id });
-
-  // A link can lead to a post in another of my groups.
-  const ownerId = post?.groupId ?? groupId;
-  useEffect(() => {
-    if (ownerId !== groupId) openGroup(ownerId, `/oss/${id}`);
-  }, [ownerId, groupId, id]);
+  useRecordGroup(post?.groupId, `/oss/${id}`);
 
   function leave(): void {
     if (navigation.isFocused()) navigation.goBack();
