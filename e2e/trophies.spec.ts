@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures";
-import { inspect, shown } from "./support/screen";
+import { inspect, shown, waitForStoredText } from "./support/screen";
 
 test("a new trophy gets one moment that blocks no press, and locked ones show progress", async ({ phone, stack }) => {
   const { group, mia } = await stack.family();
@@ -22,4 +22,17 @@ test("a new trophy gets one moment that blocks no press, and locked ones show pr
       (await mia.api("GET", `/groups/${group.id}/progress`)).progress.trophies.some(({ isNew }) => isNew),
     )
     .toBe(false);
+});
+
+test("a cached new trophy is not celebrated on an offline start", async ({ phone, stack }) => {
+  const { group, mia } = await stack.family();
+  const page = await phone(mia, "/family/trophies");
+  await page.route("**/seen", (route) => route.abort());
+  await mia.api("POST", `/groups/${group.id}/posts`, { body: "Fort" });
+  await waitForStoredText(page, '"isNew":true');
+
+  await page.route("**/api/**", (route) => route.abort());
+  await page.reload();
+  await shown(page, "First post").waitFor();
+  expect(await page.getByText("New trophy").count()).toBe(0);
 });
