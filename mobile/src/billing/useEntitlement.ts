@@ -1,11 +1,11 @@
 import { MINUTE_MS } from "@lullakin/contract";
 import { useEffect } from "react";
-import { AppState } from "react-native";
 import { useAction, type Action } from "../hooks/useAction";
 import { useMe } from "../hooks/useMe";
 import { appParts } from "../parts";
 import { useConnection } from "../stores/connection";
 import { useTier } from "../stores/tier";
+import { subscribeToForeground } from "../utils/foreground";
 import type { BillingService, Entitlement } from "./BillingService";
 import { keepEntitlement, refreshEntitlement } from "./entitlement";
 
@@ -25,11 +25,11 @@ export function useEntitlementRefresh(): void {
     refresh();
     const timer = setInterval(refresh, LOOK_AGAIN_MS);
     const stopWatching = useConnection.subscribe(({ online }) => online && refresh());
-    const foreground = AppState.addEventListener("change", (state) => state === "active" && refresh());
+    const unsubscribeForeground = subscribeToForeground(refresh);
     return () => {
       clearInterval(timer);
       stopWatching();
-      foreground.remove();
+      unsubscribeForeground();
     };
   }, [id, isPro]);
 }

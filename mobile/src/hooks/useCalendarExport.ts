@@ -2,9 +2,9 @@ import { useMutation } from "@tanstack/react-query";
 import { PermissionStatus } from "expo";
 import { useCalendarPermissions } from "expo-calendar";
 import { useEffect } from "react";
-import { AppState } from "react-native";
 import { getCalendarEntries } from "../api/calendar";
 import { writeToDeviceCalendar } from "../utils/deviceCalendar";
+import { subscribeToForeground } from "../utils/foreground";
 import type { Action } from "./useAction";
 
 export type ExportOutcome = "written" | "downloaded" | "empty" | "hidden" | "denied";
@@ -18,11 +18,8 @@ export interface CalendarExport {
 export function useCalendarExport(groupId: string): CalendarExport {
   const [permission, askPermission, readPermission] = useCalendarPermissions();
 
-  useEffect(() => {
-    // The person may come back from allowing it in Settings.
-    const foreground = AppState.addEventListener("change", (state) => state === "active" && void readPermission());
-    return () => foreground.remove();
-  }, [readPermission]);
+  // The permission can change in the system settings while the app is in the background.
+  useEffect(() => subscribeToForeground(() => void readPermission()), [readPermission]);
 
   const action = useMutation({
     // Exports take turns: two at once would both find an event missing.

@@ -1,10 +1,10 @@
 import type { ChangeSignal } from "@lullakin/contract";
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { AppState } from "react-native";
 import { probeServer } from "../api/http";
 import { refreshReads } from "../offline/refresh";
 import { useConnection } from "../stores/connection";
+import { subscribeToForeground } from "../utils/foreground";
 import { useAccount } from "./useMe";
 
 const RECONNECT_AFTER_REFUSAL_MS = 5000;
@@ -40,12 +40,12 @@ export function useLiveUpdates(): void {
 
     socket.on("changed", refresh).on("connect", refresh).on("disconnect", onLoss).on("connect_error", onLoss).connect();
     const stopWatching = useConnection.subscribe(({ online }) => online && scheduleRefresh());
-    const foreground = AppState.addEventListener("change", (state) => state === "active" && refresh());
+    const unsubscribeForeground = subscribeToForeground(refresh);
     return () => {
       clearTimeout(reconnection);
       clearTimeout(refreshTimer);
       stopWatching();
-      foreground.remove();
+      unsubscribeForeground();
       socket
         .off("changed", refresh)
         .off("connect", refresh)

@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { AppState } from "react-native";
+import { subscribeToForeground } from "../utils/foreground";
 
 /** The present, in milliseconds, for text and rules that change as time passes. */
 export function useNow(stepMs: number = 15_000): number {
@@ -8,10 +8,10 @@ export function useNow(stepMs: number = 15_000): number {
     const updateNow = (): void => setNow(Date.now());
     const timer = setInterval(updateNow, stepMs);
     // Timers are suspended in the background, so the value can be hours old on return.
-    const subscription = AppState.addEventListener("change", (state) => state === "active" && updateNow());
+    const unsubscribeForeground = subscribeToForeground(updateNow);
     return () => {
       clearInterval(timer);
-      subscription.remove();
+      unsubscribeForeground();
     };
   }, [stepMs]);
   return now;

@@ -1,8 +1,8 @@
 import { useEffect } from "react";
-import { AppState } from "react-native";
 import { watchOtherTabs } from "../offline/outbox/otherTabs";
 import { shelfPrefix } from "../offline/outbox/shelf";
 import { useConnection } from "../stores/connection";
+import { subscribeToForeground } from "../utils/foreground";
 import { useBelongingWatch } from "./useBelongingWatch";
 import { useAccount } from "./useMe";
 import { useOutbox } from "./useOutbox";
@@ -17,13 +17,13 @@ export function useOutboxDelivery(): void {
     const flush = (): void => outbox.flush();
     outbox.start();
     socket.on("connect", flush);
-    const foreground = AppState.addEventListener("change", (state) => state === "active" && flush());
+    const unsubscribeForeground = subscribeToForeground(flush);
     const stopWatchingConnection = useConnection.subscribe(({ online }) => online && flush());
     const stopWatchingTabs = watchOtherTabs(shelfPrefix(user.id), () => void outbox.reload());
     return () => {
       outbox.stop();
       socket.off("connect", flush);
-      foreground.remove();
+      unsubscribeForeground();
       stopWatchingConnection();
       stopWatchingTabs();
     };
