@@ -103,7 +103,7 @@ test("slips cost no try; five wrong codes start a countdown that survives a relo
   for (const [index, warning] of [
     /invite\.$/,
     /invite\.$/,
-    /2 tries left before a 10-minute pause/,
+    /2 tries left before joining is paused/,
     /1 try left/,
   ].entries()) {
     await enterCode(page, `K7MQ4${index + 2}`);

@@ -77,6 +77,19 @@ describe("the join lockout", () => {
     await join(ruth, good).expect(201);
   });
 
+  it("counts triesLeft down to the 24-hour limit when that is the nearest", async () => {
+    for (let round = 0; round < 6; round++) {
+      await fail(ruth, 3);
+      world.advance(HOUR_MS);
+    }
+    expect((await preview(ruth, WRONG).expect(404)).body.error.details).toEqual({ triesLeft: 1 });
+  });
+
+  it("counts triesLeft down to the network limit when that is the nearest", async () => {
+    for (let guessers = 0; guessers < 24; guessers++) await fail(await world.signUp("Guesser"), 4);
+    expect((await preview(ruth, WRONG).expect(404)).body.error.details).toEqual({ triesLeft: 3 });
+  });
+
   it.each([
     ["behind a trusted proxy, another address is let in", 1, 201],
     ["with no trusted proxy, a forged header changes nothing", 0, 429],

@@ -14,12 +14,12 @@ interface Limit {
   pauseMs?: number;
 }
 
-/** The first is the one that people are warned about; any others stand behind it. */
 export type Limits = [Limit, ...Limit[]];
 
 export interface Tally {
   /** When the limits allow another try; null if they do now. */
   barredUntil: Date | null;
+  /** The minimum over all limits. */
   triesLeft: number;
   /** Counts a try made now, and returns the tally after it. */
   add(): Promise<Tally>;
@@ -35,10 +35,12 @@ function liftsAt(newestFirst: number[], { tries, withinMs, pauseMs }: Limit): nu
 function tallyOf(tx: Transaction, key: string, limits: Limits, newestFirst: number[]): Tally {
   const now = tx.now.getTime();
   const lifts = Math.max(...limits.map((limit) => liftsAt(newestFirst, limit)));
-  const [{ tries, withinMs }] = limits;
+  const triesLeftPerLimit = limits.map(
+    ({ tries, withinMs }) => tries - newestFirst.filter((at) => now - at < withinMs).length,
+  );
   return {
     barredUntil: lifts > now ? new Date(lifts) : null,
-    triesLeft: tries - newestFirst.filter((at) => now - at < withinMs).length,
+    triesLeft: Math.min(...triesLeftPerLimit),
     async add() {
       await tx.db.insert(attempts).values({ key, at: tx.now });
       return tallyOf(tx, key, limits, [now, ...newestFirst]);

@@ -37,13 +37,11 @@ export async function underLockout<Result extends object>(
 
     const result = await tryCode(tx);
     if (typeof result !== "string") return result;
-    const counted = await byAccount.add();
-    const locksUntil = latestBar([counted, await byNetwork.add()]);
+    const tallies = [await byAccount.add(), await byNetwork.add()];
+    const locksUntil = latestBar(tallies);
+    const triesLeft = Math.min(...tallies.map((tally) => tally.triesLeft));
     // Returned and not thrown, because a rollback would undo the count.
-    return new Refusal(
-      result,
-      locksUntil ? { triesLeft: 0, ...describeLock(locksUntil, tx.now) } : { triesLeft: counted.triesLeft },
-    );
+    return new Refusal(result, locksUntil ? { triesLeft: 0, ...describeLock(locksUntil, tx.now) } : { triesLeft });
   });
   if (outcome instanceof Refusal) throw outcome;
   return outcome;
