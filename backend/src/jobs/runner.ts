@@ -2,6 +2,7 @@ import { Logger, parseCronItems, type RunnerOptions } from "graphile-worker";
 import type { Pool } from "pg";
 import type { Context } from "../context";
 import { unlockStaleJobs } from "../services/schedule";
+import { accountJobs } from "./account";
 import { assignmentJobs } from "./assignments";
 import { inboxJobs } from "./inbox";
 import { ossJobs } from "./oss";
@@ -11,6 +12,7 @@ import type { TimedWork } from "./task";
 export const JOB_CONCURRENCY = 4;
 
 const allWork: TimedWork[] = [
+  ...accountJobs,
   ...assignmentJobs,
   ...inboxJobs,
   ...ossJobs,

@@ -33,6 +33,16 @@ export async function scheduleJob<Payload>(
   await addJob(db).execute({ name, payload: JSON.stringify(payload), runAt, key: key ?? null });
 }
 
+/** Queues one job per payload in a single statement, each due at once. */
+export async function enqueueJobs<Payload>(
+  { db, now }: Transaction,
+  { name }: JobKind<Payload>,
+  payloads: Payload[],
+): Promise<void> {
+  await db.execute(sql`select graphile_worker.add_job(${name}, payload, run_at => ${now})
+    from json_array_elements(${JSON.stringify(payloads)}) as payload`);
+}
+
 export async function cancelJob({ db }: Transaction, key: string): Promise<void> {
   await db.execute(sql`select graphile_worker.remove_job(${key})`);
 }
