@@ -1,4 +1,6 @@
 import { PAGE_SIZE, recordId, type Paged } from "@lullakin/contract";
+import { sql, type SQL } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
 import { z } from "zod";
 
 /** A place in a list that is ordered by a time, then by id. */
@@ -27,4 +29,13 @@ export function cutPage<Row extends { id: string }>(
   const rows = fetched.slice(0, PAGE_SIZE);
   const last = fetched.length > PAGE_SIZE ? rows.at(-1) : undefined;
   return { rows, nextCursor: last ? `${timeOf(last).getTime()}_${last.id}` : null };
+}
+
+/** The condition of a prepared page; `pageStart` fills it in. */
+export function olderThanCursor({ createdAt, id }: { createdAt: PgColumn; id: PgColumn }): SQL {
+  return sql`(${createdAt}, ${id}) < (${sql.placeholder("cursorAt")}, ${sql.placeholder("cursorId")})`;
+}
+
+export function pageStart(cursor: Position | undefined): { cursorAt: Date | "infinity"; cursorId: string } {
+  return { cursorAt: cursor?.at ?? "infinity", cursorId: cursor?.id ?? "00000000-0000-0000-0000-000000000000" };
 }

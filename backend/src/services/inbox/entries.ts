@@ -9,7 +9,7 @@ import { memberships } from "../../models/memberships";
 import { notifications } from "../../models/notifications";
 import { posts } from "../../models/posts";
 import { users } from "../../models/users";
-import { cutPage, PAGE_FETCH, type Position } from "../../utils/paging";
+import { cutPage, olderThanCursor, PAGE_FETCH, pageStart, type Position } from "../../utils/paging";
 import { presentPerson } from "../account/profile";
 import { personColumns, type PersonRow } from "../personColumns";
 
@@ -58,12 +58,10 @@ function newestEntries(limit: number, ...conditions: SQL[]): (db: Database) => E
   );
 }
 
-const beforeCursor = sql`(${createdAt}, ${id}) < (${given("at")}, ${given("id")})`;
+const beforeCursor = olderThanCursor(notifications);
 const selectPage = newestEntries(PAGE_FETCH, beforeCursor);
 const selectUnread = newestEntries(UNREAD_COUNT_CAP, beforeCursor, isNull(readAt));
 const selectOne = newestEntries(1, eq(id, given("id")));
-
-const TOP = { at: "infinity", id: "00000000-0000-0000-0000-000000000000" };
 
 function presentEntry(row: EntryRow): InboxEntry {
   return {
@@ -82,11 +80,11 @@ function presentPage(fetched: EntryRow[]): InboxPage {
 }
 
 export async function listEntries({ db }: Context, ownerId: string, cursor?: Position): Promise<InboxPage> {
-  return presentPage(await selectPage(db).execute({ userId: ownerId, ...(cursor ?? TOP) }));
+  return presentPage(await selectPage(db).execute({ userId: ownerId, ...pageStart(cursor) }));
 }
 
 export async function listUnreadEntries({ db }: Context, ownerId: string, cursor?: Position): Promise<UnreadPage> {
-  const fetched = await selectUnread(db).execute({ userId: ownerId, ...(cursor ?? TOP) });
+  const fetched = await selectUnread(db).execute({ userId: ownerId, ...pageStart(cursor) });
   return { ...presentPage(fetched), unreadCount: fetched.length };
 }
 

@@ -7,14 +7,13 @@ import { transact } from "../../database/transaction";
 import { comments, type CommentRow } from "../../models/comments";
 import { posts } from "../../models/posts";
 import { users } from "../../models/users";
-import { PAGE_FETCH, cutPage, type Position } from "../../utils/paging";
+import { PAGE_FETCH, cutPage, olderThanCursor, pageStart, type Position } from "../../utils/paging";
 import { lockRecord, readRecord, roleIn } from "../access";
 import { presentPerson } from "../account/profile";
 import { signalGroup } from "../broadcast";
 import { notify } from "../inbox/notify";
 import { personColumns, type PersonRow } from "../personColumns";
 import type { Caller } from "../signIn/sessions";
-import { olderThanCursor, pageStart } from "./newestFirst";
 
 const selectPage = prepared((db) =>
   db

@@ -7,13 +7,12 @@ import { likes } from "../../models/likes";
 import { photos } from "../../models/photos";
 import { posts } from "../../models/posts";
 import { users } from "../../models/users";
-import { PAGE_FETCH, cutPage, type Position } from "../../utils/paging";
+import { PAGE_FETCH, cutPage, olderThanCursor, pageStart, type Position } from "../../utils/paging";
 import { Refusal } from "../../utils/refusal";
 import { readGroup } from "../access";
 import { presentPerson } from "../account/profile";
 import { personColumns } from "../personColumns";
 import type { Caller } from "../signIn/sessions";
-import { olderThanCursor, pageStart } from "./newestFirst";
 import { photoUrlOf } from "./photoUrl";
 
 type PostReader = (db: Database, viewerId: string, values: object) => Promise<Post[]>;
