@@ -80,8 +80,10 @@ export function postAssignment(
     // Judged only now, so that a retry still succeeds once the start has passed. A refusal undoes the insert.
     requireSoundTimes(tx, { startAt, endAt });
     const chosen = pickChildren(row.children, childIds);
-    await tellAbout(tx, row, "assignmentPosted", everyoneIn(access), user.id);
-    await planExpiry(tx, row, startAt);
+    await Promise.all([
+      tellAbout(tx, row, "assignmentPosted", everyoneIn(access), user.id),
+      planExpiry(tx, row, startAt),
+    ]);
     signalGroup(tx, access, ["assignments"]);
     return {
       ...row,

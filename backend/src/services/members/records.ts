@@ -1,6 +1,6 @@
 import type { Membership } from "@lullakin/contract";
-import { and, eq } from "drizzle-orm";
-import { onlyRow } from "../../database/statements";
+import { and, eq, sql } from "drizzle-orm";
+import { onlyRow, prepared } from "../../database/statements";
 import type { Transaction } from "../../database/transaction";
 import { memberships, type MembershipRow } from "../../models/memberships";
 import { lockRecord, lockRoster, type Roster, type WriteAccess } from "../access";
@@ -40,14 +40,35 @@ export function signalMembership(tx: Transaction, roster: Roster, userId: string
   signalGroup(tx, roster, ["members"]);
 }
 
-/** Saves a change, and tells the open apps of the group and of the person. */
+const MUTABLE_COLUMNS = {
+  role: sql`${sql.placeholder("role")}`,
+  status: sql`${sql.placeholder("status")}`,
+  endReason: sql`${sql.placeholder("endReason")}`,
+  needsApproval: sql`${sql.placeholder("needsApproval")}`,
+  blocked: sql`${sql.placeholder("blocked")}`,
+  note: sql`${sql.placeholder("note")}`,
+  approvedBy: sql`${sql.placeholder("approvedBy")}`,
+  joinedAt: sql`${sql.placeholder("joinedAt")}`,
+};
+
+export type MembershipChanges = Partial<Pick<MembershipRow, keyof typeof MUTABLE_COLUMNS>>;
+
+const updateMembership = prepared((db) =>
+  db
+    .update(memberships)
+    .set(MUTABLE_COLUMNS)
+    .where(eq(memberships.id, sql.placeholder("id")))
+    .returning(),
+);
+
+/** Saves `changes` and signals the group and the member. `current` must be read under the group's exclusive lock. */
 export async function amendMembership(
   tx: Transaction,
   roster: Roster,
-  { id, userId }: MembershipRow,
-  changes: Partial<MembershipRow>,
+  current: MembershipRow,
+  changes: MembershipChanges,
 ): Promise<Membership> {
-  const row = onlyRow(await tx.db.update(memberships).set(changes).where(eq(memberships.id, id)).returning().execute());
-  signalMembership(tx, roster, userId);
+  const row = onlyRow(await updateMembership(tx.db).execute({ ...current, ...changes }));
+  signalMembership(tx, roster, current.userId);
   return presentMembership(row);
 }

@@ -7,14 +7,14 @@ import type { Roster } from "../access";
 import { signalGroup } from "../broadcast";
 import { notify, settleNotifications } from "../inbox/notify";
 import { issueInviteCode } from "../joining/inviteCodes";
-import { amendMembership, lockAsGuardian } from "./records";
+import { amendMembership, lockAsGuardian, type MembershipChanges } from "./records";
 
 /** Gives a request its outcome, unless another came first. No guardian is mailed about it afterwards. */
 export async function closeRequest(
   tx: Transaction,
   roster: Roster,
   request: MembershipRow,
-  outcome: Partial<MembershipRow>,
+  outcome: MembershipChanges,
 ): Promise<Membership> {
   if (request.endReason === "declined") throw new Refusal("ALREADY_DECLINED");
   if (request.endReason === "withdrawn") throw new Refusal("REQUEST_WITHDRAWN");
@@ -35,13 +35,16 @@ export function approveRequest(
   return transact(context, async (tx) => {
     const { record, access } = await lockAsGuardian(tx, guardianId, membershipId);
     const { id: refId, groupId, userId } = record;
-    const approved = await closeRequest(tx, access, record, {
+    const outcome: MembershipChanges = {
       status: "active",
       role: role ?? record.role,
       approvedBy: guardianId,
       joinedAt: tx.now,
-    });
-    await notify(tx, [userId], { kind: "joinApproved", groupId, refId, actorId: guardianId });
+    };
+    const [approved] = await Promise.all([
+      closeRequest(tx, access, record, outcome),
+      notify(tx, [userId], { kind: "joinApproved", groupId, refId, actorId: guardianId }),
+    ]);
     return approved;
   });
 }
