@@ -10,9 +10,10 @@ import type { Caller } from "../signIn/sessions";
 export const assignmentTimes = { startAt: assignments.startAt, endAt: assignments.endAt };
 
 // Spelled out, because drizzle drops the table from a column's name when the outer query has no join.
+// One lookup per id: with `= any(child_ids)`, the planner scans a table of about 1,000 children once per row.
 export const childNames = sql<string[]>`array(
-  select children.name from children where children.id = any(assignments.child_ids)
-  order by array_position(assignments.child_ids, children.id))`;
+  select (select children.name from children where children.id = child_id)
+  from unnest(assignments.child_ids) with ordinality as ids(child_id, position) order by position)`;
 
 export function presentAssignmentSubject(
   times: Record<"startAt" | "endAt", Date> | null,
