@@ -39,6 +39,20 @@ describe("the calendar export", () => {
     expect((await nora.get(path).expect(200)).body.entries).toEqual([]);
   });
 
+  it("writes only the calendar's own properties for a group without assignments", async () => {
+    const { file } = await exportingFamily();
+    expect((await file()).split("\r\n")).toEqual([
+      "BEGIN:VCALENDAR",
+      "VERSION:2.0",
+      "PRODID:-//Lullakin//Assignments//EN",
+      "METHOD:PUBLISH",
+      "NAME:Lullakin",
+      "X-WR-CALNAME:Lullakin",
+      "END:VCALENDAR",
+      "",
+    ]);
+  });
+
   it("updates one event as its assignment is moved, taken and cancelled", async () => {
     const { nora, mia, post, draft, events } = await exportingFamily();
     const { id } = await post(6, 8);

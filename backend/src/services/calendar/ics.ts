@@ -1,39 +1,53 @@
-import { SECOND_MS, type CalendarEntry } from "@lullakin/contract";
-import { ICalCalendar, ICalCalendarMethod, ICalEventStatus } from "ical-generator";
+import { SECOND_MS, type CalendarEntry, type Instant } from "@lullakin/contract";
+import ICAL from "ical.js";
 
-const STATUSES: Record<CalendarEntry["status"], ICalEventStatus> = {
-  tentative: ICalEventStatus.TENTATIVE,
-  confirmed: ICalEventStatus.CONFIRMED,
-  cancelled: ICalEventStatus.CANCELLED,
-};
+// The jCal form (RFC 7265), which ICAL.stringify escapes and folds.
+type ValueType = "text" | "integer" | "date-time" | "unknown";
+type Property = [name: string, parameters: object, type: ValueType, value: string | number];
+type Component = [name: string, properties: Property[], children: Component[]];
+
+// A line may have 75 octets, and the library does not count a continuation line's leading space.
+ICAL.foldLength = 74;
 
 // SEQUENCE is a 32-bit number, which seconds since 1970 would outgrow in 2038.
 const SEQUENCE_EPOCH = Date.UTC(2026, 0);
 
-/** iCalendar text allows no control character but the tab and the line break, and the library passes them on. */
-function printable(text: string): string {
-  return text.replace(/[^\P{Cc}\t\n]/gu, " ");
+/** Replaces control characters other than tab and line feed, which iCalendar forbids and the library passes on. */
+function buildTextProperty(name: string, text: string): Property {
+  return [name, {}, "text", text.replace(/[^\P{Cc}\t\n]/gu, " ")];
+}
+
+/** Drops the milliseconds: the library expects the "Z" directly after the seconds. */
+function buildTimeProperty(name: string, instant: Instant): Property {
+  return [name, {}, "date-time", instant.replace(/\.\d+Z$/, "Z")];
+}
+
+function buildEvent(entry: CalendarEntry, now: Date): Component {
+  // Each export outranks the last, also when only a child's or a sitter's name has changed.
+  const sequence = Math.floor((now.getTime() - SEQUENCE_EPOCH) / SECOND_MS);
+  const properties: Property[] = [
+    buildTextProperty("uid", `${entry.id}@lullakin`),
+    ["sequence", {}, "integer", sequence],
+    buildTimeProperty("dtstamp", now.toISOString()),
+    buildTimeProperty("dtstart", entry.startAt),
+    buildTimeProperty("dtend", entry.endAt),
+    buildTextProperty("summary", entry.title),
+    buildTextProperty("description", entry.notes),
+    buildTextProperty("status", entry.status.toUpperCase()),
+  ];
+  if (entry.location) properties.push(buildTextProperty("location", entry.location));
+  return ["vevent", properties, []];
 }
 
 export function writeIcs(entries: CalendarEntry[], now: Date): string {
-  // Each export outranks the last, also when only a child's or a sitter's name has changed.
-  const sequence = Math.floor((now.getTime() - SEQUENCE_EPOCH) / SECOND_MS);
-  const calendar = new ICalCalendar({
-    // Not the group's name: the library does not escape this field.
-    name: "Lullakin",
-    prodId: { company: "Lullakin", product: "Assignments" },
-    method: ICalCalendarMethod.PUBLISH,
-    events: entries.map(({ id, title, notes, location, startAt, endAt, status }) => ({
-      id: `${id}@lullakin`,
-      sequence,
-      stamp: now,
-      start: new Date(startAt),
-      end: new Date(endAt),
-      summary: printable(title),
-      description: printable(notes),
-      location: location && printable(location),
-      status: STATUSES[status],
-    })),
-  });
-  return `${calendar.toString()}\r\n`;
+  const properties: Property[] = [
+    buildTextProperty("version", "2.0"),
+    buildTextProperty("prodid", "-//Lullakin//Assignments//EN"),
+    buildTextProperty("method", "PUBLISH"),
+    // The type "text" would add a VALUE parameter to these two, which the library does not know.
+    ["name", {}, "unknown", "Lullakin"],
+    ["x-wr-calname", {}, "unknown", "Lullakin"],
+  ];
+  const calendar: Component = ["vcalendar", properties, entries.map((entry) => buildEvent(entry, now))];
+  return ICAL.stringify(calendar);
 }
