@@ -1,16 +1,28 @@
 import { Settings } from "luxon";
+import { AppState } from "react-native";
 import { hoursLabel } from "../src/screens/assignments/labels";
 import { clockLabel, dayLabel } from "../src/utils/time";
 
+// The preset's mock has recorded the listeners that were added on import.
+function changeClockSettingInBackground(uses24hourClock) {
+  jest.spyOn(jest.requireMock("expo-localization"), "getCalendars").mockReturnValue([{ uses24hourClock }]);
+  for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener("active");
+}
+
 beforeEach(() => {
   Settings.defaultZone = "Europe/Oslo";
+  changeClockSettingInBackground(true);
 });
 
-afterEach(() => jest.restoreAllMocks());
-
 test("a 12-hour time has a no-break space before its day period", () => {
-  jest.spyOn(jest.requireMock("expo-localization"), "getCalendars").mockReturnValue([{ uses24hourClock: false }]);
+  changeClockSettingInBackground(false);
   expect(clockLabel("2027-01-09T18:30+01:00")).toBe("6:30\u00A0pm");
+});
+
+test("a changed clock setting applies once the app returns to the foreground", () => {
+  expect(clockLabel("2027-01-09T18:30+01:00")).toBe("18:30");
+  changeClockSettingInBackground(false);
+  expect(clockLabel("2027-01-09T18:30+01:00")).toMatch(/^6:30/);
 });
 
 test.each([

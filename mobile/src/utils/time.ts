@@ -1,18 +1,18 @@
 import { HOUR_MS, MINUTE_MS, type Instant } from "@lullakin/contract";
-import { getCalendars, getLocales } from "expo-localization";
 import { DateTime } from "luxon";
 import { i18n } from "../i18n";
+import { getTimeFormatSettings } from "./timeFormatSettings";
 
 type Moment = Instant | Date | number;
 
 /** The moment in the device's time zone and regional format. */
 export function localTime(moment: Moment): DateTime {
-  return DateTime.fromJSDate(new Date(moment)).setLocale(getLocales()[0].languageTag);
+  return DateTime.fromJSDate(new Date(moment)).setLocale(getTimeFormatSettings().languageTag);
 }
 
 /** "18:30" or "6:30 PM", with a no-break space. */
 export function clockLabel(moment: Moment): string {
-  const { uses24hourClock } = getCalendars()[0];
+  const { uses24hourClock } = getTimeFormatSettings();
   const hourCycle = uses24hourClock === null ? undefined : uses24hourClock ? "h23" : "h12";
   return localTime(moment)
     .toLocaleString({ ...DateTime.TIME_SIMPLE, hourCycle })
