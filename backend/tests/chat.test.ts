@@ -172,4 +172,12 @@ describe("the thread list", () => {
     ]);
     expect((await historyOf(mia, written[0])).thread.assignment).toEqual(first.threads[1].assignment);
   });
+
+  it("lists an assignment's children in the order of its childIds", async () => {
+    const { group, nora, child, post } = await sittingFamily(world);
+    const ella = (await nora.post(`/groups/${group.id}/children`, { name: "Ella" }).expect(201)).body.child;
+    const assignment = await post(24, 26, { childIds: [ella.id, child.id] });
+    await say(await nora.connect(), assignment.id, "Both today");
+    expect((await threadsOf(nora, group)).threads[1].assignment.childNames).toEqual(["Ella", "Leo"]);
+  });
 });
