@@ -23,8 +23,6 @@ export const posts = pgTable(
   ],
 );
 
-export type PostRow = typeof posts.$inferSelect;
-
 /** All that remains of a deleted post, so that a late replay cannot bring it back. */
 export const deletedPosts = pgTable(
   "deleted_posts",
