@@ -1,6 +1,6 @@
 import { test as base, expect } from "./support/fixtures";
 import { buildStorageState } from "./support/storageState";
-import { button, inspect, press, shown, waitForStoredText } from "./support/screen";
+import { button, goOffline, inspect, press, shown, waitForStoredText } from "./support/screen";
 import { startSentryMock } from "./support/sentryMock";
 
 // These pages throw on purpose, which the phone fixture would count as a failure.
@@ -19,6 +19,10 @@ const test = base.extend({
 // A service worker can hide requests from page.route.
 test.use({ serviceWorkers: "block" });
 
+function listErrorTypes(sentry) {
+  return sentry.events().map(({ exception }) => exception.values[0].type);
+}
+
 function watchScripts(page) {
   const scripts = [];
   page.on("response", (response) => response.url().endsWith(".js") && scripts.push(response.text()));
@@ -36,7 +40,19 @@ test("an unhandled error that precedes Sentry's download is reported", async ({ 
   await page.goto("/");
   await button(page, "Maple Street. Switch group").waitFor();
   await page.evaluate(() => reportError(new RangeError()));
-  await expect.poll(() => sentry.events().map(({ exception }) => exception.values[0].type)).toEqual(["RangeError"]);
+  await expect.poll(() => listErrorTypes(sentry)).toEqual(["RangeError"]);
+});
+
+test("an error while offline does not prevent later reports", async ({ reporting: { sentry, page } }) => {
+  await page.goto("/", { waitUntil: "networkidle" });
+  await goOffline(page);
+  const configFailure = page.waitForEvent("requestfailed", (request) => request.url().endsWith("/app-config"));
+  await page.evaluate(() => reportError(new TypeError()));
+  await configFailure;
+  await Promise.all([page.waitForResponse("**/api/groups"), page.context().setOffline(false)]);
+
+  await page.evaluate(() => reportError(new RangeError()));
+  await expect.poll(() => listErrorTypes(sentry)).toEqual(["RangeError"]);
 });
 
 test("a crash on a screen full of private text reaches Sentry without any of it, and there is a way back", async ({

@@ -4,11 +4,17 @@ import type { MechanismType, Reporter } from "./sentry";
 
 const DSN_KEY = deviceKey("sentryDsn");
 
-/** The server's answer or, when the app starts offline, its last one. */
+/** Falls back to the stored DSN if the request fails, and rejects if none is stored. */
 async function findDsn(): Promise<string | null> {
-  const config = await getAppConfig().catch(() => null);
-  if (config) await writeStored(DSN_KEY, config.sentryDsn);
-  return readStored<string>(DSN_KEY);
+  try {
+    const { sentryDsn } = await getAppConfig();
+    await writeStored(DSN_KEY, sentryDsn);
+    return sentryDsn;
+  } catch (error) {
+    const storedDsn = await readStored<string>(DSN_KEY);
+    if (!storedDsn) throw error;
+    return storedDsn;
+  }
 }
 
 async function createReporter(): Promise<Reporter | null> {
@@ -18,7 +24,7 @@ async function createReporter(): Promise<Reporter | null> {
 
 let reporterPromise: Promise<Reporter | null> | undefined;
 
-/** Loads Sentry once. Resolves to null without a DSN, or if the download fails, which the next call retries. */
+/** Loads Sentry once. Resolves to null without a DSN, or if a request fails, which the next call retries. */
 export function loadReporter(): Promise<Reporter | null> {
   reporterPromise ??= createReporter().catch(() => {
     reporterPromise = undefined;
