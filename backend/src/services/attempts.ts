@@ -32,7 +32,7 @@ function liftsAt(newestFirst: number[], { tries, withinMs, pauseMs }: Limit): nu
   return pauseMs === undefined ? oldest + withinMs : newest + pauseMs;
 }
 
-function tallyOf(tx: Transaction, key: string, limits: Limits, newestFirst: number[]): Tally {
+function buildTally(tx: Transaction, key: string, limits: Limits, newestFirst: number[]): Tally {
   const now = tx.now.getTime();
   const lifts = Math.max(...limits.map((limit) => liftsAt(newestFirst, limit)));
   const triesLeftPerLimit = limits.map(
@@ -43,7 +43,7 @@ function tallyOf(tx: Transaction, key: string, limits: Limits, newestFirst: numb
     triesLeft: Math.min(...triesLeftPerLimit),
     async add() {
       await tx.db.insert(attempts).values({ key, at: tx.now });
-      return tallyOf(tx, key, limits, [now, ...newestFirst]);
+      return buildTally(tx, key, limits, [now, ...newestFirst]);
     },
   };
 }
@@ -57,7 +57,7 @@ export async function lockTally(tx: Transaction, subject: string, limits: Limits
     .from(attempts)
     .where(and(eq(attempts.key, key), gt(attempts.at, new Date(tx.now.getTime() - LONGEST_WINDOW_MS))))
     .orderBy(desc(attempts.at));
-  return tallyOf(
+  return buildTally(
     tx,
     key,
     limits,

@@ -31,11 +31,11 @@ export function cutPage<Row extends { id: string }>(
   return { rows, nextCursor: last ? `${timeOf(last).getTime()}_${last.id}` : null };
 }
 
-/** The condition of a prepared page; `pageStart` fills it in. */
-export function olderThanCursor({ createdAt, id }: { createdAt: PgColumn; id: PgColumn }): SQL {
+/** Matches the rows older than the cursor. `getCursorValues` supplies the placeholders' values. */
+export function buildCursorCondition({ createdAt, id }: { createdAt: PgColumn; id: PgColumn }): SQL {
   return sql`(${createdAt}, ${id}) < (${sql.placeholder("cursorAt")}, ${sql.placeholder("cursorId")})`;
 }
 
-export function pageStart(cursor: Position | undefined): { cursorAt: Date | "infinity"; cursorId: string } {
+export function getCursorValues(cursor: Position | undefined): { cursorAt: Date | "infinity"; cursorId: string } {
   return { cursorAt: cursor?.at ?? "infinity", cursorId: cursor?.id ?? "00000000-0000-0000-0000-000000000000" };
 }

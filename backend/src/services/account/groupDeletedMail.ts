@@ -1,7 +1,7 @@
 import { wantsMail } from "@lullakin/contract";
 import { eq } from "drizzle-orm";
 import type { Context } from "../../context";
-import { buildGroupDeletedLetter } from "../../mail/groupDeletedLetter";
+import { buildGroupDeletedMail } from "../../mail/groupDeleted";
 import { users } from "../../models/users";
 import type { JobKind } from "../schedule";
 
@@ -11,5 +11,5 @@ export const MAIL_GROUP_DELETED: JobKind<{ userId: string }> = { name: "mailGrou
 export async function mailGroupDeleted(context: Context, { userId }: { userId: string }): Promise<void> {
   const [applicant] = await context.db.select().from(users).where(eq(users.id, userId));
   if (!applicant?.authSubject || !wantsMail(applicant.notificationToggles, "members")) return;
-  await context.mailer.send(buildGroupDeletedLetter(applicant.authSubject, context.settings.publicUrl));
+  await context.mailer.send(buildGroupDeletedMail(applicant.authSubject, context.settings.publicUrl));
 }

@@ -9,7 +9,7 @@ import { memberships } from "../../models/memberships";
 import { notifications } from "../../models/notifications";
 import { posts } from "../../models/posts";
 import { users } from "../../models/users";
-import { cutPage, olderThanCursor, PAGE_FETCH, pageStart, type Position } from "../../utils/paging";
+import { cutPage, buildCursorCondition, PAGE_FETCH, getCursorValues, type Position } from "../../utils/paging";
 import { presentPerson } from "../account/profile";
 import { personColumns, type PersonRow } from "../personColumns";
 
@@ -58,7 +58,7 @@ function newestEntries(limit: number, ...conditions: SQL[]): (db: Database) => E
   );
 }
 
-const beforeCursor = olderThanCursor(notifications);
+const beforeCursor = buildCursorCondition(notifications);
 const selectPage = newestEntries(PAGE_FETCH, beforeCursor);
 const selectUnread = newestEntries(UNREAD_COUNT_CAP, beforeCursor, isNull(readAt));
 const selectOne = newestEntries(1, eq(id, given("id")));
@@ -80,11 +80,11 @@ function presentPage(fetched: EntryRow[]): InboxPage {
 }
 
 export async function listEntries({ db }: Context, ownerId: string, cursor?: Position): Promise<InboxPage> {
-  return presentPage(await selectPage(db).execute({ userId: ownerId, ...pageStart(cursor) }));
+  return presentPage(await selectPage(db).execute({ userId: ownerId, ...getCursorValues(cursor) }));
 }
 
 export async function listUnreadEntries({ db }: Context, ownerId: string, cursor?: Position): Promise<UnreadPage> {
-  const fetched = await selectUnread(db).execute({ userId: ownerId, ...pageStart(cursor) });
+  const fetched = await selectUnread(db).execute({ userId: ownerId, ...getCursorValues(cursor) });
   return { ...presentPage(fetched), unreadCount: fetched.length };
 }
 

@@ -7,7 +7,7 @@ import { transact } from "../../database/transaction";
 import { comments, type CommentRow } from "../../models/comments";
 import { posts } from "../../models/posts";
 import { users } from "../../models/users";
-import { PAGE_FETCH, cutPage, olderThanCursor, pageStart, type Position } from "../../utils/paging";
+import { PAGE_FETCH, cutPage, buildCursorCondition, getCursorValues, type Position } from "../../utils/paging";
 import { lockRecord, readRecord, roleIn } from "../access";
 import { presentPerson } from "../account/profile";
 import { signalGroup } from "../broadcast";
@@ -20,7 +20,7 @@ const selectPage = prepared((db) =>
     .select({ comment: comments, author: personColumns })
     .from(comments)
     .innerJoin(users, eq(users.id, comments.authorId))
-    .where(and(eq(comments.postId, sql.placeholder("postId")), olderThanCursor(comments)))
+    .where(and(eq(comments.postId, sql.placeholder("postId")), buildCursorCondition(comments)))
     .orderBy(desc(comments.createdAt), desc(comments.id))
     .limit(PAGE_FETCH),
 );
@@ -37,7 +37,7 @@ export async function listComments(
   cursor: Position | undefined,
 ): Promise<Paged & { comments: PostComment[] }> {
   await readRecord(context, caller, posts, postId);
-  const fetched = await selectPage(context.db).execute({ postId, ...pageStart(cursor) });
+  const fetched = await selectPage(context.db).execute({ postId, ...getCursorValues(cursor) });
   const { rows, nextCursor } = cutPage(
     fetched.map(({ comment, author }) => presentComment(comment, author)),
     ({ createdAt }) => new Date(createdAt),

@@ -7,7 +7,7 @@ import { likes } from "../../models/likes";
 import { photos } from "../../models/photos";
 import { posts } from "../../models/posts";
 import { users } from "../../models/users";
-import { PAGE_FETCH, cutPage, olderThanCursor, pageStart, type Position } from "../../utils/paging";
+import { PAGE_FETCH, cutPage, buildCursorCondition, getCursorValues, type Position } from "../../utils/paging";
 import { Refusal } from "../../utils/refusal";
 import { readGroup } from "../access";
 import { presentPerson } from "../account/profile";
@@ -49,7 +49,7 @@ function postsWhere(condition: SQL | undefined): PostReader {
 }
 
 const isInGroup = eq(posts.groupId, sql.placeholder("groupId"));
-const readPage = postsWhere(and(isInGroup, olderThanCursor(posts)));
+const readPage = postsWhere(and(isInGroup, buildCursorCondition(posts)));
 const readById = postsWhere(eq(posts.id, sql.placeholder("postId")));
 const readByClientId = postsWhere(
   and(isInGroup, eq(posts.authorId, sql.placeholder("viewerId")), eq(posts.clientId, sql.placeholder("clientId"))),
@@ -62,7 +62,7 @@ export async function listPosts(
   cursor: Position | undefined,
 ): Promise<Paged & { posts: Post[] }> {
   const { userId } = readGroup(caller, groupId);
-  const fetched = await readPage(db, userId, { groupId, ...pageStart(cursor) });
+  const fetched = await readPage(db, userId, { groupId, ...getCursorValues(cursor) });
   const { rows, nextCursor } = cutPage(fetched, ({ createdAt }) => new Date(createdAt));
   return { posts: rows, nextCursor };
 }

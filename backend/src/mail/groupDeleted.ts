@@ -2,7 +2,7 @@ import { composeLetter } from "./letter";
 import type { Mail } from "./mailer";
 
 /** Omits the group's name, which the deletion has erased. */
-export function buildGroupDeletedLetter(to: string, publicUrl: string): Mail {
+export function buildGroupDeletedMail(to: string, publicUrl: string): Mail {
   return composeLetter({
     to,
     subject: "A group that you asked to join has been deleted",
