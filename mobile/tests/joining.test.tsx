@@ -68,6 +68,13 @@ describe("joining on a phone", () => {
     expect(scannedCode(content, SERVER_URL)).toBe(code);
   });
 
+  it("shows a lock of over an hour in hours and minutes", async () => {
+    const details = { lockedUntil: "2027-01-09T18:00:00Z", retryAfterSeconds: 9000 };
+    const error = { code: "JOIN_LOCKED", message: "Too many wrong codes", details };
+    await openApp({ link: "lullakin://join/K7MQ4X", answers: { "POST /groups/join/preview": { status: 429, error } } });
+    expect(await screen.findByText("You can try again in 2 h 30 min")).toBeVisible();
+  });
+
   it("keeps a name that looks like a placeholder as text", () => {
     expect(i18n.t("joining:preview.summary", { name: "{{count}} $& $t(ok) <b>", count: 2 })).toBe(
       "Invited by {{count}} $& $t(ok) <b> · 2 members",

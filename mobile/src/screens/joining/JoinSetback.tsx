@@ -7,6 +7,7 @@ import { Button } from "../../components/Button";
 import { FailureNotice, Notice } from "../../components/Notice";
 import { Words } from "../../components/Words";
 import { openGroup } from "../../navigation/routes";
+import { durationLabel } from "../../utils/time";
 
 const VERDICTS = ["CODE_NOT_FOUND", "CODE_EXPIRED", "ALREADY_MEMBER", "JOIN_BLOCKED"] as const;
 const WARN_AT_TRIES_LEFT = 2;
@@ -38,7 +39,8 @@ function Cause({ fault }: { fault: unknown }): ReactNode {
 /** Why a code did not get the person in, and what to do about it. */
 export function JoinSetback({ fault, lockedMs }: { fault: unknown; lockedMs: number }): ReactNode {
   const { t } = useTranslation("joining");
-  const time = Duration.fromMillis(lockedMs).toFormat(lockedMs < HOUR_MS ? "m:ss" : "h:mm:ss");
+  // "20:41:57" would read as a time of day.
+  const time = lockedMs < HOUR_MS ? Duration.fromMillis(lockedMs).toFormat("m:ss") : durationLabel(lockedMs);
   return (
     <>
       <Cause fault={fault} />
