@@ -9,6 +9,7 @@ import { Touchable } from "../../components/Touchable";
 import { Words } from "../../components/Words";
 import { useChosenGroup, useMyGroups } from "../../hooks/useGroups";
 import { openGroup } from "../../navigation/routes";
+import { space } from "../../theme/scales";
 import { NewGroupButtons } from "./NewGroupButtons";
 
 /** The open group's name, which opens the list of one's groups. */
@@ -25,7 +26,7 @@ export function GroupSwitcher({ size }: { size: "title" | "section" }): ReactNod
   return (
     <>
       <Touchable label={t("switcher.open", { name: chosen.name })} onPress={() => setOpen(true)}>
-        <Row gap="sm">
+        <Row gap="sm" style={{ paddingVertical: space.xs }}>
           <Words size={size} numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {chosen.name}
           </Words>
