@@ -1,6 +1,7 @@
 import { useEntitlementRefresh } from "../billing/useEntitlement";
 import { useConnectionWatch } from "../hooks/useConnectionWatch";
 import { useDepartureCleanup } from "../hooks/useDepartureCleanup";
+import { useEndedRequestNotice } from "../hooks/useEndedRequestNotice";
 import { useLiveChat } from "../hooks/useLiveChat";
 import { useLiveUpdates } from "../hooks/useLiveUpdates";
 import { useProfileRefresh } from "../hooks/useMe";
@@ -17,6 +18,7 @@ export function BackgroundWork(): null {
   useOutboxDelivery();
   useMyUpcoming();
   useDepartureCleanup();
+  useEndedRequestNotice();
   usePushBridge();
   useEntitlementRefresh();
   return null;

@@ -109,6 +109,11 @@ export const members = {
     cancel: "Keep waiting",
     done: "Request withdrawn",
   },
+  requestEnded: {
+    title: "Your request has ended",
+    message:
+      "You are no longer waiting to join {{group}}. The group may have been deleted. If that’s a surprise, have a word with the person who invited you.",
+  },
   declined: {
     title: "Not this time",
     text: "The guardians of {{group}} didn’t approve your request. If that’s a surprise, have a word with the person who invited you.",

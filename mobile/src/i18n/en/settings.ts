@@ -62,7 +62,7 @@ export const settings = {
     actionFor: "Delete group {{name}}",
     title: "Delete {{name}}?",
     message:
-      "Its children’s profiles, assignments, care logs, messages, posts and photos are erased, and its invite code stops working. This cannot be undone.",
+      "Its children’s profiles, assignments, care logs, messages, posts and photos are erased. Its invite code stops working, and any request to join it ends. This cannot be undone.",
     confirm: "Delete the group",
     done: "{{name}} is deleted",
   },

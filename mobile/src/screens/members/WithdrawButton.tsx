@@ -2,6 +2,7 @@ import type { MyGroup } from "@lullakin/contract";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
+import { suppressEndedRequestNotice } from "../../hooks/useEndedRequestNotice";
 import { useLeaveGroup } from "../../hooks/useMembers";
 import { ask, retractQuestion, toast } from "../../stores/prompts";
 
@@ -18,6 +19,7 @@ export function WithdrawButton({ group }: { group: MyGroup }): ReactNode {
       destructive: true,
     });
     if (!confirmed) return;
+    suppressEndedRequestNotice(group.id);
     await withdrawal.mutateAsync(group.membership.id);
     toast(t("withdraw.done"));
   }
