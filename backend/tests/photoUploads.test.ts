@@ -158,3 +158,8 @@ describe("unused uploads", () => {
     for (const kept of [posted, avatar, recent]) await openPhoto(mia, kept).expect(200);
   });
 });
+
+test("an upload leaves no decoded image in sharp's cache", async () => {
+  await uploadPicture(nora);
+  expect(sharp.cache().items.current).toBe(0);
+});

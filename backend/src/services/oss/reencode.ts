@@ -2,6 +2,9 @@ import { PHOTO_LIMITS, type PhotoSize } from "@lullakin/contract";
 import sharp from "sharp";
 import { Refusal } from "../../utils/refusal";
 
+// No upload is decoded twice, and the cache retains the buffers of a progressive JPEG.
+sharp.cache(false);
+
 // Checked first, because sharp parses a whole SVG document just to name its format.
 const JPEG_PNG_OR_WEBP = /^(ffd8ff|89504e47|52494646.{8}57454250)/;
 
