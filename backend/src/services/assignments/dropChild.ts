@@ -6,10 +6,17 @@ import { signalGroup } from "../broadcast";
 import { callOff } from "./callOff";
 import { rewrite } from "./writes";
 
+type UpcomingAssignment = Pick<AssignmentRow, "id" | "postedBy" | "takenBy"> & { childCount: number };
+
 /** The open or taken assignments of a child that have not started. */
-function findUpcomingAssignments({ db, now }: Transaction, groupId: string, childId: string): Promise<AssignmentRow[]> {
+function findUpcomingAssignments(
+  { db, now }: Transaction,
+  groupId: string,
+  childId: string,
+): Promise<UpcomingAssignment[]> {
+  const { id, postedBy, takenBy, childIds } = assignments;
   return db
-    .select()
+    .select({ id, postedBy, takenBy, childCount: sql<number>`cardinality(${childIds})` })
     .from(assignments)
     .where(
       and(
@@ -28,8 +35,8 @@ function findUpcomingAssignments({ db, now }: Transaction, groupId: string, chil
 export async function dropChildFromUpcoming(tx: Transaction, access: WriteAccess, childId: string): Promise<void> {
   const upcoming = await findUpcomingAssignments(tx, access.groupId, childId);
   if (upcoming.length === 0) return;
-  const sharedIds = upcoming.filter(({ childIds }) => childIds.length > 1).map(({ id }) => id);
-  const emptied = upcoming.filter(({ childIds }) => childIds.length === 1);
+  const sharedIds = upcoming.filter(({ childCount }) => childCount > 1).map(({ id }) => id);
+  const emptied = upcoming.filter(({ childCount }) => childCount === 1);
   await rewrite(tx, sharedIds, { childIds: sql`array_remove(${assignments.childIds}, ${childId})` });
   await callOff(tx, access, emptied);
   signalGroup(tx, access, ["assignments"]);

@@ -33,8 +33,9 @@ export async function reopen(tx: Transaction, roster: Roster, takerId: string, h
 
 /** For someone who is going: reopens what they hold in the group, unless it has ended. Needs the exclusive lock. */
 export async function reopenAssignmentsOf(tx: Transaction, roster: Roster, userId: string): Promise<void> {
+  const { id, groupId, postedBy, startAt, endAt } = assignments;
   const held = await tx.db
-    .select()
+    .select({ id, groupId, postedBy, startAt, endAt })
     .from(assignments)
     .where(
       and(
