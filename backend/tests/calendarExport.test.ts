@@ -27,6 +27,14 @@ async function exportingFamily() {
   return { ...family, path, file, events: async () => eventsIn(await file()) };
 }
 
+async function insertCopies(assignment, copyCount: number) {
+  const columns = "group_id, posted_by, child_ids, start_at, end_at, note, status, created_at, updated_at";
+  await world.query(
+    `insert into assignments (${columns}) select ${columns} from assignments, generate_series(1, $2) where id = $1`,
+    [assignment.id, copyCount],
+  );
+}
+
 describe("the calendar export", () => {
   it("is for the group's guardians", async () => {
     const { nora, mia, path } = await exportingFamily();
@@ -114,13 +122,17 @@ describe("the calendar export", () => {
     expect(await events()).toEqual([]);
   });
 
+  it("writes each assignment once at its limit", async () => {
+    const { post, events } = await exportingFamily();
+    await insertCopies(await post(), MAX_EXPORTED_ENTRIES - 1);
+    const uids = (await events()).map(({ UID }) => UID);
+    expect(uids).toHaveLength(MAX_EXPORTED_ENTRIES);
+    expect(new Set(uids).size).toBe(MAX_EXPORTED_ENTRIES);
+  });
+
   it("refuses more assignments than its limit instead of leaving some out", async () => {
     const { nora, path, post } = await exportingFamily();
-    const columns = "group_id, posted_by, child_ids, start_at, end_at, note, status, created_at, updated_at";
-    await world.query(
-      `insert into assignments (${columns}) select ${columns} from assignments, generate_series(1, $2) where id = $1`,
-      [(await post()).id, MAX_EXPORTED_ENTRIES],
-    );
+    await insertCopies(await post(), MAX_EXPORTED_ENTRIES);
     expect((await nora.get(`${path}.ics`).expect(409)).body.error.code).toBe("EXPORT_TOO_LARGE");
   });
 });

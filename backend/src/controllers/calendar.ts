@@ -1,5 +1,5 @@
 import { listCalendarEntries } from "../services/calendar/entries";
-import { writeIcs } from "../services/calendar/ics";
+import { generateIcsChunks } from "../services/calendar/ics";
 import { pathId, type Call } from "./call";
 
 export async function entries({ context, caller, req, res }: Call): Promise<void> {
@@ -7,6 +7,8 @@ export async function entries({ context, caller, req, res }: Call): Promise<void
 }
 
 export async function file({ context, caller, req, res }: Call): Promise<void> {
-  const text = writeIcs(await listCalendarEntries(context, caller, pathId(req)), context.clock.now());
-  res.attachment("lullakin.ics").send(text);
+  const chunks = generateIcsChunks(await listCalendarEntries(context, caller, pathId(req)), context.clock.now());
+  res.attachment("lullakin.ics");
+  for await (const chunk of chunks) res.write(chunk);
+  res.end();
 }

@@ -7,7 +7,7 @@ import {
   type AssignmentStatus,
   type CalendarEntry,
 } from "@lullakin/contract";
-import { and, eq, gte } from "drizzle-orm";
+import { and, eq, gte, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { assignments } from "../../models/assignments";
 import { children } from "../../models/children";
@@ -27,6 +27,18 @@ const WORDING: Record<AssignmentStatus, { lead: string; status: CalendarEntry["s
   expired: { lead: "No sitter found", status: "cancelled" },
 };
 
+const exportedColumns = {
+  id: assignments.id,
+  // pg parses JSON natively, but a uuid[] one character at a time.
+  childIds: sql<string[]>`to_json(${assignments.childIds})`,
+  note: assignments.note,
+  location: assignments.location,
+  startAt: assignments.startAt,
+  endAt: assignments.endAt,
+  status: assignments.status,
+  reopenedLate: assignments.reopenedLate,
+};
+
 export async function listCalendarEntries(
   { db, clock, settings }: Context,
   caller: Caller,
@@ -36,7 +48,7 @@ export async function listCalendarEntries(
   const now = clock.now().getTime();
   const rows = await db
     .select({
-      assignment: assignments,
+      assignment: exportedColumns,
       taker: personColumns,
     })
     .from(assignments)

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { SECOND_MS, type CalendarEntry, type Instant } from "@lullakin/contract";
 import ICAL from "ical.js";
 
@@ -11,6 +12,9 @@ ICAL.foldLength = 74;
 
 // SEQUENCE is a 32-bit number, which seconds since 1970 would outgrow in 2038.
 const SEQUENCE_EPOCH = Date.UTC(2026, 0);
+
+const EVENTS_PER_CHUNK = 50;
+const CALENDAR_END = "END:VCALENDAR\r\n";
 
 /** Replaces control characters other than tab and line feed, which iCalendar forbids and the library passes on. */
 function buildTextProperty(name: string, text: string): Property {
@@ -39,7 +43,8 @@ function buildEvent(entry: CalendarEntry, now: Date): Component {
   return ["vevent", properties, []];
 }
 
-export function writeIcs(entries: CalendarEntry[], now: Date): string {
+/** Yields the file in chunks, and lets the event loop run between them. */
+export async function* generateIcsChunks(entries: CalendarEntry[], now: Date): AsyncGenerator<string> {
   const properties: Property[] = [
     buildTextProperty("version", "2.0"),
     buildTextProperty("prodid", "-//Lullakin//Assignments//EN"),
@@ -48,6 +53,10 @@ export function writeIcs(entries: CalendarEntry[], now: Date): string {
     ["name", {}, "unknown", "Lullakin"],
     ["x-wr-calname", {}, "unknown", "Lullakin"],
   ];
-  const calendar: Component = ["vcalendar", properties, entries.map((entry) => buildEvent(entry, now))];
-  return ICAL.stringify(calendar);
+  yield ICAL.stringify(["vcalendar", properties, []]).replace(CALENDAR_END, "");
+  for (let index = 0; index < entries.length; index += EVENTS_PER_CHUNK) {
+    await setImmediate();
+    yield ICAL.stringify(entries.slice(index, index + EVENTS_PER_CHUNK).map((entry) => buildEvent(entry, now)));
+  }
+  yield CALENDAR_END;
 }
