@@ -61,7 +61,6 @@ test("/health returns 503 during a database outage and 200 after it", async () =
 test("an open app receives the other server's changes after each database outage", async ({ phone }) => {
   const page = await phone(family.mia, "/family/children", { baseURL: servers[1].url });
   await shown(page, "Leo").waitFor();
-  // Four outages exceed the socket adapter's pool size of 3, which exposes a leaked connection.
   for (const name of ["Ada", "Bodil", "Cleo", "Dag"]) {
     await interruptDatabase();
     await postJson(servers[0], family.nora, `/groups/${family.group.id}/children`, { name });

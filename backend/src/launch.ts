@@ -34,15 +34,16 @@ async function drainConnections(listener: Server, io: LiveServer): Promise<void>
 /** Migrates the database, then serves HTTP and sockets. */
 export async function launchServer(parts: Parts, extend?: Extension): Promise<RunningServer> {
   const { settings, logger } = parts;
-  const pool = openRequestPool(settings.databaseUrl, logger);
-  await migrateDatabase(pool, settings.migrationsFolder);
+  const migrationPool = openPool({ connectionString: settings.databaseUrl }, logger);
+  await migrateDatabase(migrationPool, settings.migrationsFolder).finally(() => migrationPool.end());
 
-  const relayPool = openPool({ connectionString: settings.databaseUrl, max: 3 }, logger);
+  const pool = openRequestPool(settings.databaseUrl, logger);
   const context: Context = {
     ...parts,
     pool,
     db: wrapConnection(pool),
-    io: await openRelay(parts, relayPool),
+    // Sharing the pool makes new requests queue behind unsent events, which bounds the backlog under load.
+    io: await openRelay(parts, pool),
     accountLimiter: new RateLimiterMemory({ points: settings.apiRateLimit, duration: 60 }),
   };
   const listener = createHttpServer(assembleApp(context, extend));
@@ -55,9 +56,8 @@ export async function launchServer(parts: Parts, extend?: Extension): Promise<Ru
     port: (listener.address() as AddressInfo).port,
     async stop() {
       await drainConnections(listener, context.io);
-      await pool.end();
       // An adapter that is closed while it reconnects never releases that connection.
-      await Promise.race([relayPool.end(), sleep(DRAIN_TIMEOUT_MS, undefined, { ref: false })]);
+      await Promise.race([pool.end(), sleep(DRAIN_TIMEOUT_MS, undefined, { ref: false })]);
     },
   };
 }

@@ -1,5 +1,5 @@
 import { createServer } from "node:http";
-import { openPool } from "../src/database/connection";
+import { openRequestPool } from "../src/database/connection";
 import { openRelay } from "../src/realtime/relay";
 import { eventually } from "./support/eventually";
 import { withWorld } from "./support/world";
@@ -9,7 +9,9 @@ const world = withWorld();
 it("keeps one LISTEN connection when a reconnect fails during LISTEN", async () => {
   // Gives every reconnect the same delay, so that a duplicate would start together with the first.
   jest.spyOn(Math, "random").mockReturnValue(0.001);
-  const pool = openPool({ connectionString: world.database.url, application_name: "relay" }, world.context.logger);
+  const databaseUrl = new URL(world.database.url);
+  databaseUrl.searchParams.set("application_name", "relay");
+  const pool = openRequestPool(databaseUrl.href, world.context.logger);
   const io = (await openRelay(world.context, pool)).attach(createServer());
   const findListeners = () =>
     world.query(

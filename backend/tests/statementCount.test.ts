@@ -11,9 +11,11 @@ import { withWorld } from "./support/world";
 const ROW_COUNT = 60;
 
 const world = withWorld();
-// The socket adapter has its own pool, and its NOTIFY statements run after the response.
-const requestClients = new Set();
-beforeAll(() => void world.context.pool.on("acquire", (client) => requestClients.add(client)));
+
+/** The socket adapter's statements are independent of the response, so they are not counted. */
+function isAdapterStatement(query) {
+  return typeof query === "string" && /pg_notify|socket_io_attachments/.test(query);
+}
 
 /** Routes that the route table's default caller or body would fail. Each returns the request to measure. */
 const CUSTOM_SETUPS = {
@@ -69,7 +71,7 @@ async function countStatements(row) {
   const querySpy = jest.spyOn(Client.prototype, "query");
   try {
     await sendRequest();
-    return querySpy.mock.contexts.filter((client) => requestClients.has(client)).length;
+    return querySpy.mock.calls.filter(([query]) => !isAdapterStatement(query)).length;
   } finally {
     querySpy.mockRestore();
   }

@@ -22,7 +22,8 @@ export function openPool(config: PoolConfig, logger: Logger): Pool {
 export function openRequestPool(connectionString: string, logger: Logger): Pool {
   const config: PoolConfig = {
     connectionString,
-    max: 10,
+    // One of these is the socket adapter's LISTEN connection.
+    max: 13,
     // Statements passed to Promise.all in a transaction share one round trip, and still run in array order.
     pipeline: true,
     // A custom plan costs planning time on each call, and for a long history it can read every row.

@@ -27,7 +27,7 @@ function watchListener(pool: Pool, onListening: () => void): void {
   });
 }
 
-/** A Socket.IO server whose events reach the other servers through PostgreSQL. */
+/** A Socket.IO server whose events reach the other servers through PostgreSQL. `pool` must have no connections yet. */
 export async function openRelay({ settings, logger }: Parts, pool: Pool): Promise<LiveServer> {
   const io: LiveServer = new Server({
     serveClient: false,
