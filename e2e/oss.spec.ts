@@ -144,6 +144,16 @@ test("likes and comments say when they need a connection, and a retried comment 
   expect((await mia.api("GET", `/posts/${post.id}/comments`)).comments).toHaveLength(1);
 });
 
+test("a link to a post in another of my groups switches to that group", async ({ phone, stack }) => {
+  const { mia } = await stack.family();
+  const { group } = await mia.api("POST", "/groups", { name: "Cabin" });
+  const { post } = await mia.api("POST", `/groups/${group.id}/posts`, { body: "Snow!" });
+  const page = await phone(mia, `/oss/${post.id}`);
+  await expect(shown(page, "No comments yet")).toBeVisible();
+  await press(page, "Back");
+  await expect(button(page, /^Post by Mia.*Snow!/)).toBeVisible();
+});
+
 test("a profile photo is added in onboarding and removed in the profile", async ({ phone, stack }) => {
   const ruth = await stack.signUp("Ruth");
   await stack.query("update users set display_name = '' where id = $1", [ruth.id]);
