@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { expect, test } from "./support/fixtures";
 import { button, goOffline, inspect, press, shown } from "./support/screen";
+import { waitForStoredText } from "./support/storage";
 
 const DAYS = /^[^.]+\. (No assignments|\w+: \d.*)$/;
 
@@ -90,7 +91,7 @@ test("an American week starts on Sunday, and a sitter is told whom the calendar 
 test("a visited month renders from the cache while the server does not respond", async ({ phone, stack }) => {
   const { nora } = await stack.family();
   const page = await phone(nora, "/assignments/calendar?day=2040-10-15");
-  await page.waitForFunction(() => Object.values(localStorage).some((value) => value.includes('"calendar"')));
+  await waitForStoredText(page, '"calendar"');
   await page.context().route("**/api/**", () => {});
   await page.reload();
   await expect(shown(page, "No assignments")).toBeVisible();

@@ -1,6 +1,7 @@
 import { test as base, expect } from "./support/fixtures";
 import { buildStorageState } from "./support/storageState";
-import { button, goOffline, inspect, press, shown, waitForStoredText } from "./support/screen";
+import { button, goOffline, inspect, press, shown } from "./support/screen";
+import { waitForStoredText } from "./support/storage";
 import { startSentryMock } from "./support/sentryMock";
 
 // These pages throw on purpose, which the phone fixture would count as a failure.

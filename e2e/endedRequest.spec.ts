@@ -1,5 +1,6 @@
 import { expect, test } from "./support/fixtures";
-import { button, inspect, press, shown, waitForStoredText } from "./support/screen";
+import { button, inspect, press, shown } from "./support/screen";
+import { waitForStoredText } from "./support/storage";
 
 const NOTICE_TEXT = "You are no longer waiting to join Oak Lane";
 

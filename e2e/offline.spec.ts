@@ -2,13 +2,14 @@ import type { Page } from "@playwright/test";
 import { bubble, sendAs, sendMessage, storedMessages } from "./support/chatting";
 import { expect, test } from "./support/fixtures";
 import { button, field, goOffline, inspect, press, shown, signInByMail } from "./support/screen";
+import { waitForStoredText } from "./support/storage";
 
 const sendingMarks = (page: Page) => page.getByText("Sending…").filter({ visible: true });
 
 async function loseSignal(page: Page) {
   await expect(shown(page, "Say hello")).toBeVisible();
   await page.waitForFunction(() => navigator.serviceWorker.controller);
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes("messages"));
+  await waitForStoredText(page, "messages");
   await goOffline(page);
 }
 

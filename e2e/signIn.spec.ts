@@ -1,5 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { button, field, inspect, press, shown, signInByMail } from "./support/screen";
+import { waitForStoredText } from "./support/storage";
 
 async function requestCode(page, stack) {
   const email = stack.newEmail("Ruth");
@@ -90,7 +91,7 @@ test("an unreachable server leaves Welcome with a retry notice", async ({ phone 
 test("an unreachable server keeps the cached profile, and only a 401 returns to Welcome", async ({ phone, stack }) => {
   const { nora } = await stack.family();
   const page = await phone(nora);
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes("Maple Street"));
+  await waitForStoredText(page, "Maple Street");
   await page.route(/\/api\/|\/health/, (route) => route.abort());
   await page.reload();
   await expect(button(page, /^Offline.*Retry$/)).toBeVisible();

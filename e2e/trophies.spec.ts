@@ -1,5 +1,6 @@
 import { expect, test } from "./support/fixtures";
-import { inspect, shown, waitForStoredText } from "./support/screen";
+import { inspect, shown } from "./support/screen";
+import { waitForStoredText } from "./support/storage";
 
 test("a new trophy gets one moment that blocks no press, and locked ones show progress", async ({ phone, stack }) => {
   const { group, mia } = await stack.family();

@@ -50,7 +50,3 @@ export async function goOffline(page: Page) {
   await page.waitForFunction(() => [...document.fonts].some(({ status }) => status === "loaded"));
   await page.context().setOffline(true);
 }
-
-export async function waitForStoredText(page: Page, text: string) {
-  await expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).toContain(text);
-}

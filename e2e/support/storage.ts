@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 /** Waits until the read cache in local storage contains the query with `queryKey`. */
 export async function waitForCachedQuery(page: Page, queryKey: unknown[]) {
@@ -7,4 +7,8 @@ export async function waitForCachedQuery(page: Page, queryKey: unknown[]) {
     const queries = storageKey ? JSON.parse(localStorage[storageKey]).clientState.queries : [];
     return queries.some(({ queryHash }) => queryHash === expectedHash);
   }, JSON.stringify(queryKey));
+}
+
+export async function waitForStoredText(page: Page, text: string) {
+  await expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).toContain(text);
 }
